@@ -1,0 +1,5 @@
+import { defineRoutes } from '../core/route';
+
+export type FeedbackEvents = Record<never, never>;
+
+export const feedbackRoutes = defineRoutes({});

@@ -1,0 +1,3 @@
+import { defineRoutes } from '../core/route';
+
+export const fitRoutes = defineRoutes({});

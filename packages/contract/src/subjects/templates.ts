@@ -1,0 +1,5 @@
+import { defineRoutes } from '../core/route';
+
+export type TemplateEvents = Record<never, never>;
+
+export const templateRoutes = defineRoutes({});
