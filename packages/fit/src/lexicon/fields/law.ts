@@ -1,0 +1,50 @@
+import { defineField } from './define';
+
+export const LAW = defineField({
+  name: 'Law',
+  vocabulary: `legal, law, court, attorney, counsel, case, litigation, contract, client, statute, filing, regulation,
+    hearing, compliance`,
+  skills: {
+    licence: `Bar admission = admitted to the bar = state bar = practising certificate = qualified solicitor,
+      Notary = notary public`,
+    degree: `Law degree = JD = Juris Doctor = LLB`,
+    skill: `Litigation, Legal research = Westlaw = LexisNexis,
+      Legal drafting = legal writing = pleadings = legal documents, Court advocacy = trials = court hearings,
+      Legal advice = advise clients, Contract drafting = contract review = commercial contracts,
+      Corporate law = commercial law, Data protection = GDPR = data privacy = CCPA,
+      Intellectual property = trademarks = patents, Corporate governance, Court filing = e-filing,
+      Discovery process = e-discovery = document review, Conveyancing, Family law, Criminal law, Immigration law,
+      Mediation, Arbitration, Probate, Personal injury, Insolvency law = bankruptcy law`,
+  },
+  occupations: [
+    {
+      titles: `Lawyer, attorney, solicitor, associate attorney, barrister, litigation associate, prosecutor,
+        public defender`,
+      core: `Bar admission, Law degree, Litigation, Legal research, Legal drafting, Court advocacy, Legal advice,
+        Negotiation`,
+      vocabulary: `court, motion, brief, deposition, discovery, trial, hearing, appeal, settlement, plaintiff,
+        defendant, judge, jury, witness, counsel, statute, case law, memorandum, complaint, mediation, arbitration,
+        criminal, civil, family law, personal injury, probate, pro bono, clerkship, law review, subpoena, evidence,
+        testimony, injunction, damages, matter, prosecution`,
+    },
+    {
+      titles: `Legal counsel, general counsel, corporate lawyer, in-house counsel, contracts manager,
+        corporate counsel, company secretary`,
+      core: `Contract drafting, Corporate law, Negotiation, Bar admission, Compliance, Data protection,
+        Intellectual property, Corporate governance, Law degree`,
+      vocabulary: `agreement, NDA, MSA, clause, indemnity, liability, warranty, licensing, redline, term sheet,
+        shareholder, board, resolution, bylaws, subsidiary, merger, acquisition, due diligence, securities,
+        outside counsel, dispute, regulatory, antitrust, copyright, template, playbook, amendment, termination,
+        jurisdiction, transaction, joint venture, procurement, legal risk, privacy, entity, closing`,
+    },
+    {
+      titles: `Paralegal, legal assistant, legal secretary, law clerk, conveyancer, legal executive`,
+      core: `Legal drafting, Legal research, Case management, Court filing, Discovery process, Litigation,
+        Calendar management, Microsoft Office`,
+      vocabulary: `attorney, solicitor, pleading, motion, subpoena, deposition, exhibit, docket, bundle, trial binder,
+        interrogatory, affidavit, summons, case file, client intake, retainer, billable, cite-check, Bates, court clerk,
+        PACER, Clio, Relativity, notary, medical records, demand letter, settlement, conveyancing, deed, will, probate,
+        dictation, deadline, law firm, service of process, correspondence`,
+    },
+  ],
+});
