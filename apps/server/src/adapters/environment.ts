@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { StartupProblem } from '../platform/startupProblem';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -17,5 +18,7 @@ export function parseEnvironment<Schema extends z.ZodType>(
     .filter(([, value]) => value);
   const result = schema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
-  throw new Error(result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('\n'));
+  throw new StartupProblem(
+    result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('\n'),
+  );
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { StartupProblem } from '../../platform/startupProblem';
 import { baseAddress, parseEnvironment, type Environment } from '../environment';
 
 export const GOOGLE_ISSUER = 'https://accounts.google.com';
@@ -25,7 +26,7 @@ export function readSignInSettings(env: Environment): SignInSettings | null {
   if (!web) {
     const [other] = Object.keys(given);
     if (!other) return null;
-    throw new Error(
+    throw new StartupProblem(
       `${other} is set, so set GOOGLE_WEB_CLIENT_ID too: phones and browsers both sign in with it.`,
     );
   }
