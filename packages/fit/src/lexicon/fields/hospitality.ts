@@ -18,9 +18,12 @@ export const HOSPITALITY = defineField({
       Disinfection = sanitizing, Waste disposal = trash removal, Event planning = event management = event coordination,
       Venue sourcing = site selection, Sponsorship = sponsors, Itinerary planning = itineraries, Ticketing,
       Tour guiding = guided tours, Allergen management = allergens, Butchery, Fine dining, Wine knowledge = WSET,
-      Revenue management, Knife skills`,
-    licence: `Alcohol service certificate = TIPS certified = personal licence`,
-    tool: `Hotel management system = Opera PMS = Fosse, GDS = Sabre = Amadeus = Galileo`,
+      Revenue management, Knife skills, Table games = blackjack = roulette, Mental arithmetic, Grilling, Sushi,
+      Sous vide, Food presentation = plating, Portion control, Room service, Silver service, Cellar management, Brewing,
+      Chocolate work = chocolatier, Concierge services`,
+    licence: `Alcohol service certificate = TIPS certified = personal licence, Gaming licence`,
+    tool: `Hotel management system = Opera PMS = Fosse, GDS = Sabre = Amadeus = Galileo, Micros, OpenTable, Cvent,
+      Toast POS`,
   },
   occupations: [
     {
@@ -110,6 +113,15 @@ export const HOSPITALITY = defineField({
         excursion, passport, travel insurance, car rental, rail, rebooking, cancellation, refund, PNR, IATA, ABTA, ATOL,
         leisure, corporate travel, group, sightseeing, tourist, traveler, commentary, attraction, supplier, brochure,
         transfer, honeymoon`,
+    },
+    {
+      titles: `Casino dealer, croupier, gaming attendant, attractions host, ride operator, box office assistant`,
+      core: `Table games, Cash handling, Guest service, Gaming licence, Mental arithmetic, Ticketing,
+        Conflict resolution, Attention to detail`,
+      vocabulary: `casino, chip, bet, wager, payout, shuffle, deal, card, poker, baccarat, craps, dice, slot, jackpot,
+        pit, cage, player, patron, table limit, buy-in, house rules, surveillance, responsible gambling, loyalty card,
+        ticket, admission, queue, ride, theme park, usher, box office, concession, wristband, turnstile, venue, show,
+        seating, attraction, visitor, safety check`,
     },
   ],
 });

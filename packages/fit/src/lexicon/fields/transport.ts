@@ -121,5 +121,14 @@ export const TRANSPORT = defineField({
         tanker, yacht, offshore, voyage, crew, helm, radar, chart, ballast, bilge, lifeboat, SOLAS, MARPOL, coast guard,
         dry dock, gangway, rope, chipping, tonnage, maritime, sea, bunkering, logbook`,
     },
+    {
+      titles: `Refuse collector, recycling operative, sanitation worker, mover, removals porter, car valeter`,
+      core: `Manual handling, Waste disposal, Loading and unloading, Driving licence, Health and safety,
+        Customer service, Teamwork, Vehicle inspections`,
+      vocabulary: `bin, refuse, garbage, recycling, route, kerbside, compactor, landfill, transfer station, skip,
+        dumpster, bulky, sort, contamination, litter, street sweeping, crew, truck, lift, carry, furniture, dolly,
+        blanket, strap, pack, wrap, disassemble, box, storage, removal, inventory, wash, wax, vacuum, detailing,
+        pressure washer, upholstery, outdoor, PPE, depot`,
+    },
   ],
 });

@@ -1,0 +1,58 @@
+import { defineField } from './define';
+
+export const PROPERTY = defineField({
+  name: 'Property',
+  vocabulary: `property, tenant, lease, real estate, building, rent, residential, commercial, landlord, listing,
+    inspection, maintenance, owner, unit`,
+  skills: {
+    skill: `Real estate = property sales, Property viewings = showings = open houses,
+      Property valuation = comparative market analysis, Leasing = lettings, Property management,
+      Tenant relations = resident relations, Rent collection = collect rent, Property inspections,
+      Housing law = fair housing = landlord-tenant law, Facilities management = facility management`,
+    licence: `Real estate licence = licensed realtor, Surveying qualification = MRICS = RICS = USPAP`,
+    tool: `MLS = Rightmove = Zillow, Yardi = AppFolio`,
+  },
+  occupations: [
+    {
+      titles: `Real estate agent, estate agent, realtor, real estate broker, lettings negotiator,
+        leasing consultant, leasing agent`,
+      core: `Real estate, Real estate licence, Property viewings, Negotiation, Property valuation, Prospecting,
+        Leasing, MLS`,
+      vocabulary: `listing, buyer, seller, vendor, home, house, apartment, offer, closing, escrow, title, contract,
+        purchase agreement, commission, mortgage, appraisal, inspection, staging, open house, viewing, tour,
+        neighborhood, referral, lead, brokerage, disclosure, exchange, completion, chain, landlord, tenant, applicant,
+        move-in, fair housing, foreclosure, short sale, investor, asking price, floor plan, relocation`,
+    },
+    {
+      titles: `Property manager, apartment manager, block manager, estate manager, community association manager,
+        assistant property manager`,
+      core: `Property management, Leasing, Tenant relations, Rent collection, Property inspections,
+        Vendor management, Budgeting, Yardi, Housing law`,
+      vocabulary: `tenant, resident, landlord, lease, rent, renewal, eviction, delinquency, arrears, deposit, move-in,
+        move-out, occupancy, vacancy, unit, turnover, work order, repair, contractor, rent roll, NOI, CAM,
+        service charge, HOA, multifamily, portfolio, owner, notice, screening, Section 8, tax credit, amenity,
+        curb appeal, capital improvement, leasehold, tenancy, inventory, apartment, common area, market survey`,
+    },
+    {
+      titles: `Facilities manager, facilities coordinator, building manager, workplace manager,
+        director of facilities`,
+      core: `Facilities management, Preventive maintenance, Vendor management, Health and safety, Budgeting, HVAC,
+        Space planning, CMMS`,
+      vocabulary: `building, site, contractor, work order, janitorial, cleaning, security, grounds, utilities, energy,
+        elevator, generator, boiler, fire alarm, sprinkler, access control, hard services, soft services, SLA, helpdesk,
+        office move, fit-out, furniture, lease, landlord, capital project, statutory, legionella, inspection, permit,
+        waste, parking, mailroom, CAFM, IFMA, square feet, asset register, repair, renovation, occupancy`,
+    },
+    {
+      titles: `Property appraiser, real estate appraiser, valuer, building surveyor, home inspector,
+        real estate analyst`,
+      core: `Property valuation, Property inspections, Report writing, Surveying qualification, Market research,
+        Building codes, Valuation, Excel`,
+      vocabulary: `appraisal, comparable, market value, income approach, cost approach, cap rate, yield, rent review,
+        assessment, parcel, zoning, highest and best use, square footage, condition, defect, damp, roof, foundation,
+        dilapidations, party wall, homebuyer, lender, mortgage, Red Book, Argus, CoStar, pro forma, acquisition,
+        disposition, development, land, easement, deed, depreciation, measurement, photograph, residential, commercial,
+        lease, survey`,
+    },
+  ],
+});

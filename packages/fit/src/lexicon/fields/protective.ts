@@ -1,0 +1,56 @@
+import { defineField } from './define';
+
+export const PROTECTIVE = defineField({
+  name: 'Protective services',
+  vocabulary: `security, patrol, emergency, incident, safety, investigation, enforcement, report, surveillance, officer,
+    response, radio, protect, threat`,
+  skills: {
+    skill: `Patrolling = patrol, Access control, CCTV = surveillance, Incident reporting = incident reports,
+      Emergency response, Law enforcement = policing, Investigations = criminal investigation,
+      Evidence handling = evidence collection, Firearms, Firefighting = fire suppression,
+      Rescue operations = search and rescue, Fire prevention = fire safety, Incident command = NIMS,
+      Military operations = military, Mission planning, Intelligence analysis`,
+    licence: `Security licence = SIA = guard card`,
+  },
+  occupations: [
+    {
+      titles: `Security guard, security officer, door supervisor, loss prevention officer, security supervisor,
+        CCTV operator`,
+      core: `Patrolling, Access control, CCTV, Incident reporting, Security licence, Emergency response,
+        Conflict resolution, First aid`,
+      vocabulary: `guard, premises, perimeter, gate, badge, visitor, checkpoint, screening, bag search, metal detector,
+        alarm, camera, monitor, control room, radio, rounds, log, post orders, trespasser, theft, shoplifter,
+        suspicious, unauthorized, detain, escort, crowd control, lock, keyholding, evacuation, armed, unarmed, deter,
+        vandalism, parking, police, disturbance, property, watch, dispatch, eject`,
+    },
+    {
+      titles: `Police officer, detective, deputy sheriff, police constable, investigator, correctional officer,
+        prison officer, probation officer`,
+      core: `Law enforcement, Investigations, Patrolling, Incident reporting, Evidence handling,
+        Emergency response, Firearms, Conflict resolution, Criminal law`,
+      vocabulary: `arrest, suspect, witness, victim, crime, crime scene, warrant, citation, traffic stop, statement,
+        interrogation, custody, booking, testify, court, prosecutor, felony, misdemeanor, narcotics, homicide,
+        community policing, academy, use of force, defensive tactics, inmate, prisoner, offender, cell, contraband,
+        headcount, parole, jail, restraint, search, surveillance, undercover, sergeant, dispatch, criminal justice,
+        forensic`,
+    },
+    {
+      titles: `Firefighter, fire officer, fire inspector, fire captain, emergency dispatcher, emergency manager`,
+      core: `Firefighting, Emergency response, Rescue operations, Fire prevention, Dangerous goods,
+        EMT certification, Incident command, CPR`,
+      vocabulary: `fire, hose, ladder, hydrant, engine, pump, apparatus, SCBA, breathing apparatus, turnout gear,
+        ventilation, extrication, smoke, alarm, sprinkler, extinguisher, structure fire, wildland, salvage, overhaul,
+        station, drill, NFPA, fire code, arson, evacuation, 911, dispatch, mutual aid, disaster, FEMA, preparedness,
+        rope rescue, victim, scene, battalion, crew, hazmat, burn, pre-plan`,
+    },
+    {
+      titles: `Military officer, soldier, platoon sergeant, intelligence analyst, squad leader, army officer`,
+      core: `Military operations, Leadership, Security clearance, Mission planning, Intelligence analysis,
+        Firearms, Logistics, Staff training`,
+      vocabulary: `army, navy, air force, marine, platoon, squad, company, battalion, brigade, command, commander,
+        deployment, mission, combat, tactical, readiness, enlisted, NCO, personnel, briefing, weapon, ammunition,
+        convoy, reconnaissance, classified, top secret, operation order, garrison, drill, exercise, DoD, NATO,
+        commendation, medal, accountability, force protection, SIGINT, counterintelligence, unit, subordinate`,
+    },
+  ],
+});
