@@ -28,6 +28,9 @@ export const common = {
   increaseNamed: 'Increase {{name}}',
   decreaseNamed: 'Decrease {{name}}',
   labelled: '{{label}}, {{value}}',
+  reading: '{{label}}: {{value, number}}',
+  required: 'Fill this in to continue.',
+  searchForMore: 'Search to find {{count, number}} more.',
   selected_one: '{{count, number}} selected',
   selected_other: '{{count, number}} selected',
   tabs: { index: 'Dashboard', jobs: 'Jobs', candidates: 'Candidates', interviews: 'Interviews', me: 'Me' },
@@ -41,6 +44,8 @@ export const common = {
     title: 'This didn’t load',
     message: 'Check your connection, then try again.',
     more: 'The rest of the list didn’t load.',
+    save: 'That wasn’t saved. Try again.',
+    stale: 'This list may be out of date.',
   },
   crash: { title: 'Something went wrong', message: 'Your saved work is safe. Try again to carry on.' },
   notFound: {
