@@ -1,0 +1,1 @@
+export { NewWorkspaceScreen as default } from '@/features/sign-in/screens/NewWorkspaceScreen';

@@ -1,0 +1,11 @@
+export { call } from './call';
+export { serverUrl } from './connection';
+export { deviceTimeZone, newId } from './device';
+export { pickDocuments } from './documents';
+export { describeFailure, reportFailure } from './failures';
+export type { LocalFile } from './LocalFile';
+export { itemsOf, pagedQuery, readQuery, type PagedOptions, type Pages, type ReadOptions } from './queries';
+export { queryClient, type QueryRoot } from './queryClient';
+export { refresh } from './refresh';
+export { problemOf, type Problem } from './RequestFailure';
+export { useOnlineWrite } from './useOnlineWrite';
