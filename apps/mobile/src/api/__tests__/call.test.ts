@@ -7,6 +7,10 @@ import { call, itemsOf, pagedQuery, queryClient, reportFailure, serverUrl } from
 import { http } from '../call';
 import { useConnection } from '../connection';
 
+jest.mock('../fileShelf', () => ({
+  appendFile: async (form: FormData, field: string, file: { name: string }) => form.append(field, file.name),
+}));
+
 beforeEach(() =>
   useConnection.setState({
     caller: { server: { url: 'https://team.example' }, token: 'secret', workspaceId: 'acme' },
@@ -77,4 +81,23 @@ test('a long list holds ten pages, and gets dropped ones back', async () => {
   await list.fetchPreviousPage();
   expect(ids()).toBe('0,1,2,3,4,5,6,7,8,9');
   expect(list.getCurrentResult().hasPreviousPage).toBe(false);
+});
+
+test('an upload sends plain fields, others as JSON, and refuses a file past the limit unsent', async () => {
+  const calls = stubServer({ addCandidate: () => ({}) });
+  const append = jest.spyOn(FormData.prototype, 'append');
+  const body = { job_id: 'job', first_name: 'Zoë', last_name: 'Li', tags: ['a, b'], email: undefined };
+  const file = { uri: 'file:///cv.pdf', name: 'cv.pdf', mimeType: 'application/pdf', size: 10 };
+  await call('addCandidate', { body }, { file });
+  expect(Object.fromEntries(append.mock.calls)).toEqual({
+    job_id: 'job',
+    first_name: 'Zoë',
+    last_name: 'Li',
+    tags: '["a, b"]',
+    cv: 'cv.pdf',
+  });
+  await expect(call('addCandidate', { body }, { file: { ...file, size: 2 ** 25 } })).rejects.toThrow(
+    'Choose a file of at most 20 MB.',
+  );
+  expect(calls).toHaveLength(1);
 });

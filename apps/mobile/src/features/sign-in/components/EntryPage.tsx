@@ -1,8 +1,6 @@
-import Layers from 'lucide-react-native/icons/layers';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { Column } from '@/components/Flow';
-import { Glyph } from '@/components/Glyph';
 import { Page } from '@/components/Page';
 import { Text } from '@/components/Text';
 import { LocalModeMark } from '@/session/LocalModeMark';
@@ -20,9 +18,7 @@ export function EntryPage({
     <Page>
       <Column gap="lg" style={styles.middle}>
         <Column gap="sm" align="center" style={styles.greeting}>
-          <View style={styles.emblem}>
-            <Glyph icon={Layers} size={32} tone="onFill" />
-          </View>
+          <Image aria-hidden source={require('../../../../assets/icon.png')} style={styles.emblem} />
           <Text role="heading" aria-level={1} variant="display" align="center">
             {title}
           </Text>
@@ -49,7 +45,8 @@ const useStyles = defineStyles((palette) => ({
   },
   greeting: { paddingTop: space.lg, paddingBottom: space.sm },
   emblem: {
-    padding: space.lg,
+    width: 64,
+    height: 64,
     marginBottom: space.xs,
     borderRadius: radius.card,
     backgroundColor: palette.fill,
