@@ -1,3 +1,4 @@
+import { isE164, phoneNumber } from '@hiredeck/contract';
 import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js';
 import { proposeName } from './personName';
 
@@ -38,13 +39,13 @@ function findPhone(text: string, country: string): string | null {
     const before = text.slice(Math.max(0, index - 24), index);
     if (OTHER_LABEL.test(before) || DATES.test(written)) continue;
     const [valid] = findPhoneNumbersInText(written, { defaultCountry });
-    if (valid) return valid.number.number;
+    if (valid && isE164(valid.number.number)) return valid.number.number;
 
     // An address may end in a postcode just before an area code in brackets.
     const digits = written.replace(/^\d{5} (?=\()|\(0\)|[^\d+]/g, '');
     const fewest = digits.startsWith('+') || PHONE_LABEL.test(before) ? 7 : 10;
-    const most = digits.startsWith('+') ? 16 : 13;
-    if (digits.length >= fewest && digits.length <= most && /[1-9]/.test(digits)) return digits;
+    if (digits.length >= fewest && /[1-9]/.test(digits) && phoneNumber.safeParse(digits).success)
+      return digits;
   }
   return null;
 }

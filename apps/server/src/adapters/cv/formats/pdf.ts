@@ -6,6 +6,8 @@ import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { countLetters, isScrambled, readingOf } from '../cleanText';
 import { unreadable, type CvReading } from '../reading';
 import { SCAN_PIXELS, withOcr } from './ocr';
+import { actualTextOf, withGlyphsNamed } from './pdfActualText';
+import { mendGlyphs } from './pdfGlyphs';
 import { pageText, type TextRun } from './pdfLayout';
 
 type PdfLibrary = typeof import('pdfjs-dist/legacy/build/pdf.mjs');
@@ -17,18 +19,27 @@ const LEAST_OUTLINED_SHAPES = 30;
 /** No new page is started after this, so that a long scan gives its first pages and not a time-out. */
 const OCR_BUDGET_MS = 4 * 60_000;
 
-export async function readPdf(file: Buffer, ocr: boolean): Promise<CvReading> {
+interface Page {
+  page: PDFPageProxy;
+  text: string;
+}
+
+export async function readPdf(file: Uint8Array, ocr: boolean): Promise<CvReading> {
   const library = await import('pdfjs-dist/legacy/build/pdf.mjs');
   const assets = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
+  // The copy is only an improvement: a locked or untidy file is read as it came.
+  const named = await withGlyphsNamed(file).catch(() => null);
   const loading = library.getDocument({
-    data: new Uint8Array(file),
+    data: named ?? new Uint8Array(file),
     cMapUrl: `${assets}/cmaps/`,
     standardFontDataUrl: `${assets}/standard_fonts/`,
     wasmUrl: `${assets}/wasm/`,
     verbosity: library.VerbosityLevel.ERRORS,
   });
   try {
-    return await readPages(library, await loading.promise, ocr);
+    const document = await loading.promise;
+    const pages = await typedPages(library, document);
+    return await readPages(library, pages, document.numPages > pages.length, ocr);
   } catch (error) {
     if (error instanceof Error && error.name === 'PasswordException') return unreadable('locked');
     throw error;
@@ -37,14 +48,23 @@ export async function readPdf(file: Buffer, ocr: boolean): Promise<CvReading> {
   }
 }
 
-async function readPages(library: PdfLibrary, document: PDFDocumentProxy, ocr: boolean): Promise<CvReading> {
-  const pages: { page: PDFPageProxy; text: string }[] = [];
+async function typedPages(library: PdfLibrary, document: PDFDocumentProxy): Promise<Page[]> {
+  const pages: Page[] = [];
   for (let number = 1; number <= Math.min(document.numPages, LIMITS.cvPages); number++) {
     const page = await document.getPage(number);
-    pages.push({ page, text: pageText(await textRuns(library, page)) });
+    pages.push({ page, text: mendGlyphs(pageText(await textRuns(library, page))) });
   }
+  return pages;
+}
+
+async function readPages(
+  library: PdfLibrary,
+  pages: Page[],
+  hasMore: boolean,
+  ocr: boolean,
+): Promise<CvReading> {
   const wholeText = (): string => pages.map(({ text }) => text).join('\n\n');
-  let cutShort = document.numPages > pages.length;
+  let cutShort = hasMore;
   if (isScrambled(wholeText())) return unreadable('scrambled');
 
   const sparse = pages.filter(({ text }) => countLetters(text) < LEAST_TYPED_LETTERS);
@@ -69,16 +89,25 @@ async function readPages(library: PdfLibrary, document: PDFDocumentProxy, ocr: b
 
 async function textRuns({ Util }: PdfLibrary, page: PDFPageProxy): Promise<TextRun[]> {
   const { transform } = page.getViewport({ scale: 1 });
-  const { items } = await page.getTextContent();
-  return items
-    .filter((item) => 'str' in item)
-    .map((item) => {
-      const [, , skew = 0, height = 0, x = 0, y = 0]: number[] = Util.transform(transform, item.transform);
-      return { text: item.str, x, y, width: item.width, size: Math.hypot(skew, height) || 1 };
-    });
+  const { items } = await page.getTextContent({ includeMarkedContent: true });
+  const runs: TextRun[] = [];
+  let actualText: string | undefined;
+  for (const item of items) {
+    if (!('str' in item)) {
+      actualText = actualTextOf('tag' in item && item.tag);
+      continue;
+    }
+    const [, , skew = 0, height = 0, x = 0, y = 0]: number[] = Util.transform(transform, item.transform);
+    const isGlyphs = item.str.trim() !== '';
+    const text = isGlyphs ? (actualText ?? item.str) : item.str;
+    runs.push({ text, x, y, width: item.width, size: Math.hypot(skew, height) || 1 });
+    // The stated letters stand for the whole span, however many runs it has.
+    if (isGlyphs && actualText) actualText = '';
+  }
+  return runs;
 }
 
-async function anyIsPictured({ OPS }: PdfLibrary, pages: { page: PDFPageProxy }[]): Promise<boolean> {
+async function anyIsPictured({ OPS }: PdfLibrary, pages: Page[]): Promise<boolean> {
   const pictures = [OPS.paintImageXObject, OPS.paintInlineImageXObject, OPS.paintImageMaskXObject];
   for (const { page } of pages) {
     const { fnArray: steps } = await page.getOperatorList();

@@ -19,34 +19,21 @@ const LEAST_COLUMN_SHARE = 0.15;
 const MOST_SPANNING_SHARE = 0.25;
 const MOST_GUTTERS_TRIED = 200;
 
-/** TeX draws an accent and its letter as separate glyphs. */
-const LOOSE_ACCENT = /([\u00A8\u00B4\u00B8\u02C6\u02C7\u02D8-\u02DD])(\p{L})/gu;
-
 /**
- * Most programs draw a page in reading order, so that order is kept.
- * Two columns that were drawn line by line across the page are taken apart.
+ * Programs draw a paragraph in reading order, but not always a page: some go line by line across both columns,
+ * and browsers may draw all the headings first.
  */
 export function pageText(runs: TextRun[]): string {
-  const lines = untangleColumns(joinRuns(runs));
-  const text = lines.map((line, index) => separator(lines[index - 1], line) + line.text).join('');
-  return text.replace(
-    LOOSE_ACCENT,
-    (_, accent: string, letter: string) => letter.replace('ı', 'i') + mark(accent),
-  );
-}
-
-function mark(accent: string): string {
-  return { '\u02C6': '\u0302', '\u02C7': '\u030C' }[accent] ?? accent.normalize('NFKD').trim();
+  const drawn = joinRuns(runs);
+  const gutter = findGutter(drawn);
+  const paragraphs = inParagraphs(gutter === undefined ? drawn : untangleColumns(drawn, gutter));
+  return inReadingOrder(paragraphs, gutter)
+    .map(({ text }) => text)
+    .join('\n\n');
 }
 
 function onSameLine(a: TextRun, b: TextRun): boolean {
-  return Math.abs(a.y - b.y) < Math.max(a.size, b.size) * LINE_STEP;
-}
-
-function separator(before: TextRun | undefined, line: TextRun): string {
-  if (!before) return '';
-  if (onSameLine(before, line)) return ' ';
-  return Math.abs(line.y - before.y) > line.size * PARAGRAPH_STEP ? '\n\n' : '\n';
+  return Math.abs(a.y - b.y) < Math.min(a.size, b.size) * LINE_STEP;
 }
 
 /** Joins runs into pieces of a line, each ending at a gap too wide to be a space. */
@@ -76,40 +63,77 @@ function sideOf(line: TextRun, gutter: number): Side {
   return line.x + line.width <= gutter ? 'left' : 'spanning';
 }
 
-function untangleColumns(lines: TextRun[]): TextRun[] {
-  const gutter = findGutter(lines);
-  if (gutter === undefined) return lines;
-  // A line across both columns, such as a heading, closes the pair of columns before it.
-  const bands: TextRun[][] = [[]];
-  for (const line of lines) {
-    if (sideOf(line, gutter) === 'spanning') bands.push([line], []);
-    else bands.at(-1)?.push(line);
+/** What spans both columns, such as a heading, closes the pair of columns before it. */
+function inBands<T extends TextRun>(pieces: T[], gutter: number): { band: T[]; left: T[]; right: T[] }[] {
+  const bands: T[][] = [[]];
+  for (const piece of pieces) {
+    if (sideOf(piece, gutter) === 'spanning') bands.push([piece], []);
+    else bands.at(-1)?.push(piece);
   }
-  return bands.flatMap((band) => {
-    const left = band.filter((line) => sideOf(line, gutter) === 'left');
-    const right = band.filter((line) => sideOf(line, gutter) !== 'left');
+  return bands.map((band) => ({
+    band,
+    left: band.filter(({ x }) => x < gutter),
+    right: band.filter(({ x }) => x >= gutter),
+  }));
+}
+
+function untangleColumns(lines: TextRun[], gutter: number): TextRun[] {
+  return inBands(lines, gutter).flatMap(({ band, left, right }) => {
     const returns = band.filter(
-      (line, index) => line.x < gutter && (band[index - 1]?.x ?? 0) >= gutter,
+      (line, index) => line.x < gutter && (band[index - 1]?.x ?? -Infinity) >= gutter,
     ).length;
-    return returns >= LEAST_COLUMN_LINES - 1 && !isMostlyDates(left) && !isMostlyDates(right)
-      ? [...left, ...right]
-      : band;
+    const tangled = returns >= LEAST_COLUMN_LINES - 1 && !isMostlyDates(left) && !isMostlyDates(right);
+    return tangled ? [...left, ...right] : band;
   });
+}
+
+/** Its `y` is the first line's. */
+interface Paragraph extends TextRun {
+  last: TextRun;
+}
+
+function inParagraphs(lines: TextRun[]): Paragraph[] {
+  const paragraphs: Paragraph[] = [];
+  for (const line of lines) {
+    const open = paragraphs.at(-1);
+    const step = open ? (line.y - open.last.y) / line.size : Infinity;
+    if (!open || step > PARAGRAPH_STEP || step < -LINE_STEP) {
+      paragraphs.push({ ...line, last: line });
+      continue;
+    }
+    const right = Math.max(open.x + open.width, line.x + line.width);
+    open.text += (onSameLine(open.last, line) ? ' ' : '\n') + line.text;
+    open.x = Math.min(open.x, line.x);
+    open.width = right - open.x;
+    open.last = line;
+  }
+  return paragraphs;
+}
+
+/** Goes by position where that is unambiguous, and otherwise keeps the order of drawing. */
+function inReadingOrder(paragraphs: Paragraph[], gutter: number | undefined): Paragraph[] {
+  const downward = paragraphs.toSorted((a, b) => a.y - b.y);
+  const columns =
+    gutter === undefined ? [downward] : inBands(downward, gutter).flatMap(({ left, right }) => [left, right]);
+  const isStacked = (column: Paragraph[]): boolean =>
+    column.every((paragraph, index) => paragraph.y > (column[index - 1]?.last.y ?? -Infinity));
+  return columns.every(isStacked) ? columns.flat() : paragraphs;
 }
 
 function isMostlyDates(lines: TextRun[]): boolean {
   return lines.filter((line) => /\b(?:19|20)\d\d\b/.test(line.text)).length >= lines.length / 2;
 }
 
-/** The left edge that most lines of a second column share, if the page has one. */
+/** The left edge of a second column, if the page has one: the edge that the least text crosses. */
 function findGutter(lines: TextRun[]): number | undefined {
   const starts = new Map<number, number>();
   for (const { x } of lines) starts.set(Math.floor(x) - 1, (starts.get(Math.floor(x) - 1) ?? 0) + 1);
   const total = lines.reduce((sum, line) => sum + line.text.length, 0);
 
   const candidates = [...starts]
-    .filter(([, count]) => count >= LEAST_COLUMN_LINES)
+    .sort(([, a], [, b]) => b - a)
     .slice(0, MOST_GUTTERS_TRIED)
+    .filter(([gutter]) => lines.filter(({ x }) => x >= gutter).length >= LEAST_COLUMN_LINES)
     .map(([gutter]) => {
       const share = { gutter, left: 0, right: 0, spanning: 0 };
       for (const line of lines) share[sideOf(line, gutter)] += line.text.length / total;

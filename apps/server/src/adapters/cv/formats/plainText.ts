@@ -1,20 +1,15 @@
-import { detect } from 'chardet';
-import iconv from 'iconv-lite';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { readingOf } from '../cleanText';
 import { unreadable, type CvReading } from '../reading';
 
-const CONTROL_CHARACTERS = /(?!\s)\p{Cc}/gu;
-const MOST_CONTROL_SHARE = 0.02;
+const NON_TEXT = /(?!\s)[\p{Cc}\uFFFD]/gu;
+const MOST_NON_TEXT_SHARE = 0.15;
 
-/** Whatever has no known signature ends up here, so binary files and markup are turned away. */
+/** UTF-8, or UTF-16 with a byte order mark. Files of no known kind end up here, so binary and markup are refused. */
 export function readPlainText(file: Buffer): CvReading {
-  const sample = file.subarray(0, 65_536);
-  const encoding = detect(sample) ?? '';
-  if (!iconv.encodingExists(encoding)) return unreadable('unsupported');
-  const text = iconv.decode(file, encoding);
-  const start = text.slice(0, sample.length);
-  const isBinary =
-    (start.match(CONTROL_CHARACTERS)?.length ?? 0) > Math.max(2, start.length * MOST_CONTROL_SHARE);
+  const text = legacyHookDecode(file, 'utf-8');
+  const start = text.slice(0, 65_536);
+  const isBinary = (start.match(NON_TEXT)?.length ?? 0) > start.length * MOST_NON_TEXT_SHARE;
   const isMarkup = /^\s*<(?:\?xml|!doctype|html|svg)/i.test(start);
   return isBinary || isMarkup ? unreadable('unsupported') : readingOf(text);
 }
