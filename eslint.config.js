@@ -23,7 +23,7 @@ export default defineConfig(
     'apps/mobile/{android,ios}/',
   ]),
   {
-    plugins: { import: importPlugin },
+    plugins: importPlugin.flatConfigs.recommended.plugins,
     settings: { ...importPlugin.flatConfigs.typescript.settings, ...resolveWith('tsconfig.json') },
   },
   {

@@ -23,7 +23,7 @@ async function checkApp(url: string): Promise<void> {
     const response = await get(`${url}${source}`);
     assert.match(response.headers.get('content-type') ?? '', /javascript/);
     assert.match(response.headers.get('content-encoding') ?? '', /br|gzip/);
-    await response.body?.cancel();
+    assert.notEqual(await response.text(), '');
   }
 }
 
@@ -45,7 +45,7 @@ async function installAndServe(folder: string): Promise<void> {
   try {
     await checkApp(await readyAddress(npx.stdout));
   } finally {
-    if (npx.pid && npx.exitCode === null) process.kill(-npx.pid, 'SIGTERM');
+    if (npx.pid && npx.exitCode === null) process.kill(-npx.pid, 'SIGKILL');
     await closed;
   }
   console.log('The package installs and serves the app.');

@@ -33,7 +33,6 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, { server: LocalServer }>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
       const server = await startLocalServer();
       await use(server);
@@ -44,7 +43,6 @@ export const test = base.extend<Fixtures, { server: LocalServer }>({
 
   baseURL: ({ server }, use) => use(server.url),
 
-  // eslint-disable-next-line no-empty-pattern -- As above.
   pageErrors: async ({}, use) => {
     const errors: Error[] = [];
     await use(errors);
