@@ -2,8 +2,9 @@ import type { Token } from '../text/tokenise';
 import { wordSet } from '../text/word-list';
 
 /** Abbreviations that are also everyday words: names only in capitals. */
-const CAPITALS = wordSet(`it or us as an at be do me on in is am ad ar ap pa ma ms or ot pt er
-  r c a arm cam cat sap sas sox rest soap safe aid act art ace asp map pos pals pet gis rip tip led pm`);
+const CAPITALS = wordSet(`it or us as an at be do me on in is am ar ap pa ma ms or ot pt er
+  r c a arm cam sap sas sox rest soap safe act ace pals pet rip pm
+  san ids can spa sec sem dot  sow`);
 /** Products that are also everyday words: names with a capital, away from a sentence's start. */
 const CAPITALISED =
   wordSet(`go rust swift react excel word access outlook spark dart ruby puppet express spring

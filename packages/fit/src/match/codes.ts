@@ -2,15 +2,15 @@
  * Scoring reads each word as one 32-bit code: a hash of its stem above four flags.
  * Raise DIGEST_VERSION with any change to the codes that a text gets, so that stored digests are remade.
  */
-export const DIGEST_VERSION = 1;
+export const DIGEST_VERSION = 2;
 
 /** Punctuation stands before the word, so no phrase runs into it. */
 export const AFTER_BREAK = 1;
 export const NEGATED = 2;
 /** An ambiguous name in its everyday sense: "go" in "ready to go". */
 export const EVERYDAY = 4;
-/** A small word was dropped before it: "of" in "management of projects". */
-export const AFTER_LINK = 8;
+/** "And" or "or" stands before it: "React and native apps" is not "React Native". */
+export const AFTER_AND = 8;
 export const FLAG_BITS = 4;
 
 /** FNV-1a, folded to the bits that the flags leave. */

@@ -1,7 +1,7 @@
 import { tokenise, type Span, type Token } from '../text/tokenise';
 import { wordSet } from '../text/word-list';
 import { isAmbiguous, isUsedAsName } from './ambiguous';
-import { AFTER_BREAK, AFTER_LINK, EVERYDAY, FLAG_BITS, hashStem, NEGATED } from './codes';
+import { AFTER_AND, AFTER_BREAK, EVERYDAY, FLAG_BITS, hashStem, NEGATED } from './codes';
 import { findDenials } from './negation';
 import { findPersonalDetails } from './personal';
 
@@ -36,7 +36,7 @@ export function readWords(text: string, personal: readonly string[] = []): Word[
     if (isPersonal(token)) {
       flags |= AFTER_BREAK;
     } else if (LINK_WORDS.has(form)) {
-      flags |= AFTER_LINK;
+      if (form === 'and' || form === 'or') flags |= AFTER_AND;
     } else {
       if (isDenied(token)) flags |= NEGATED;
       if (isAmbiguous(form) && !isUsedAsName(text, token)) flags |= EVERYDAY;

@@ -1,9 +1,7 @@
 import { stemOf } from '../text/stem';
-import { tokenise } from '../text/tokenise';
 import { isAmbiguous } from './ambiguous';
-import { AFTER_BREAK, EVERYDAY, FLAG_BITS, hashStem, NEGATED } from './codes';
-import { isProtectedTerm } from './personal';
-import { LINK_WORDS } from './read-words';
+import { AFTER_AND, AFTER_BREAK, EVERYDAY, FLAG_BITS, hashStem, NEGATED } from './codes';
+import { spellingsOf } from './spellings';
 
 export interface Hit {
   /** The index of the term, and of its first and last word in the codes. */
@@ -18,32 +16,25 @@ export type TermFinder = (codes: Int32Array) => Hit[];
 interface Pattern {
   term: number;
   rest: number[];
-  /** Flags that rule out the first word. */
-  refused: number;
-}
-
-function formsOf(term: string): string[] {
-  return tokenise(term)
-    .map((token) => token.form)
-    .filter((form) => !LINK_WORDS.has(form));
-}
-
-/** Terms with the same key are forms of each other: "Budgets" and "budgeting". */
-export function termKey(term: string): string {
-  return formsOf(term).map(stemOf).join(' ');
-}
-
-/** The word sequences that stand for a term. */
-function spellingsOf(term: string): string[][] {
-  const forms = formsOf(term);
-  if (forms.length === 0 || isProtectedTerm(term)) return [];
-  const closedUp = forms.slice(1).map((form, at) => forms.toSpliced(at, 2, `${forms[at]}${form}`)); // healthcare
-  const spellings = [forms, ...closedUp];
-  if (/^[A-Z][a-z]{2,}[A-Z][a-z]{2,}$/.test(term)) spellings.push(formsOf(term.replace(/\B(?=[A-Z])/, ' '))); // Power Point
-  return spellings;
+  slack: number;
+  /** Flags that rule out the first word, and the later ones. */
+  refusedFirst: number;
+  refusedLater: number;
 }
 
 const FILTER_MASK = 0xffff;
+
+/** Where a pattern that starts at `first` ends, or -1. */
+function endOf({ rest, slack, refusedLater }: Pattern, codes: Int32Array, first: number): number {
+  let at = first;
+  for (let matched = 0; matched < rest.length;) {
+    const code = codes[++at] ?? AFTER_BREAK;
+    if (code & refusedLater) return -1;
+    if (code >>> FLAG_BITS === rest[matched]) matched++;
+    else if (at - first - matched > slack) return -1;
+  }
+  return at;
+}
 
 /** Finds every term in one pass over a text's codes. */
 export function createTermFinder(terms: readonly string[]): TermFinder {
@@ -51,10 +42,14 @@ export function createTermFinder(terms: readonly string[]): TermFinder {
   // Most words start no term, and this says so faster than the map.
   const mayStart = new Uint8Array(FILTER_MASK + 1);
   terms.forEach((text, term) => {
-    for (const forms of spellingsOf(text)) {
+    const refusedLater = AFTER_BREAK | (/&|\/|\b(?:and|or)\b/i.test(text) ? 0 : AFTER_AND);
+    for (const { forms, slack } of spellingsOf(text)) {
       const [first = 0, ...rest] = forms.map((form) => hashStem(stemOf(form)));
-      const refused = isAmbiguous(forms[0] ?? '') && (rest.length === 0 || forms[0] === 'it') ? EVERYDAY : 0;
-      patternsByFirst.set(first, [...(patternsByFirst.get(first) ?? []), { term, rest, refused }]);
+      const refusedFirst =
+        isAmbiguous(forms[0] ?? '') && (rest.length === 0 || forms[0] === 'it') ? EVERYDAY : 0;
+      const patterns = patternsByFirst.get(first) ?? [];
+      patterns.push({ term, rest, slack, refusedFirst, refusedLater });
+      patternsByFirst.set(first, patterns);
       mayStart[first & FILTER_MASK] = 1;
     }
   });
@@ -64,13 +59,9 @@ export function createTermFinder(terms: readonly string[]): TermFinder {
     for (let first = 0; first < codes.length; first++) {
       const code = codes[first] ?? 0;
       if (!mayStart[(code >>> FLAG_BITS) & FILTER_MASK]) continue;
-      for (const { term, rest, refused } of patternsByFirst.get(code >>> FLAG_BITS) ?? []) {
-        if (code & refused) continue;
-        const follows = rest.every((hash, offset) => {
-          const next = codes[first + 1 + offset] ?? AFTER_BREAK;
-          return next >>> FLAG_BITS === hash && !(next & AFTER_BREAK);
-        });
-        if (follows) hits.push({ term, first, last: first + rest.length, negated: (code & NEGATED) !== 0 });
+      for (const pattern of patternsByFirst.get(code >>> FLAG_BITS) ?? []) {
+        const last = code & pattern.refusedFirst ? -1 : endOf(pattern, codes, first);
+        if (last >= 0) hits.push({ term: pattern.term, first, last, negated: (code & NEGATED) !== 0 });
       }
     }
     return hits;

@@ -1,10 +1,10 @@
 import { createDigestReader } from '../match/digest';
-import { createTermFinder, termKey, type Hit } from '../match/term-finder';
+import { distinctTerms } from '../match/spellings';
+import { createTermFinder, type Hit } from '../match/term-finder';
 import { termsOf, type RequirementTerms } from '../requirement';
 
 export interface Assessment {
-  /** For each requirement: how many different terms were found, and how many give full credit. */
-  found: number[];
+  /** For each requirement: how many different terms give full credit. */
   needed: number[];
   credits: number[];
   hits: Hit[];
@@ -16,17 +16,18 @@ export interface Assessor {
   assess(codes: Int32Array): Assessment;
 }
 
+// Nobody uses all of a trade's words: a third of the list, or twenty of a long one, is typical.
+const TYPICAL_SHARE = 1 / 3;
+const MOST_NEEDED = 20;
+
 function termsNeeded(kind: RequirementTerms['kind'], termCount: number): number {
-  return kind === 'any' ? 1 : Math.max(1, Math.ceil(termCount / 4));
+  return kind === 'any' ? 1 : Math.min(MOST_NEEDED, Math.max(1, Math.round(termCount * TYPICAL_SHARE)));
 }
 
 /** The one place that decides credit, for stored digests and for explanations alike. */
 export function createAssessor(requirements: readonly RequirementTerms[]): Assessor {
-  const distinct = requirements.map((requirement) => {
-    const byKey = new Map<string, string>();
-    for (const term of termsOf(requirement)) if (!byKey.has(termKey(term))) byKey.set(termKey(term), term);
-    return [...byKey.values()];
-  });
+  const distinct = requirements.map((requirement) => distinctTerms(termsOf(requirement)));
+  const needed = requirements.map(({ kind }, index) => termsNeeded(kind, distinct[index]?.length ?? 0));
   const terms = distinct.flatMap((texts, requirement) => texts.map((text) => ({ text, requirement })));
   const find = createTermFinder(terms.map((term) => term.text));
   const seen = new Uint8Array(terms.length);
@@ -41,9 +42,8 @@ export function createAssessor(requirements: readonly RequirementTerms[]): Asses
       const requirement = terms[term]?.requirement ?? 0;
       found[requirement] = (found[requirement] ?? 0) + 1;
     }
-    const needed = requirements.map(({ kind }, index) => termsNeeded(kind, distinct[index]?.length ?? 0));
     const credits = found.map((count, index) => Math.min(1, count / (needed[index] ?? 1)));
-    return { found, needed, credits, hits };
+    return { needed, credits, hits };
   }
 
   return { terms, assess };

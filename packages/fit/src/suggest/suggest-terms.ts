@@ -1,7 +1,16 @@
 import { OCCUPATIONS } from '../lexicon/fields';
-import { findSkills, findTitles } from '../lexicon/lookup';
+import {
+  coreSkills,
+  findSkills,
+  findTitles,
+  isGeneral,
+  occupationsInField,
+  skillTerms,
+} from '../lexicon/lookup';
+import { codesOf } from '../match/digest';
 import { readWords } from '../match/read-words';
-import { termKey } from '../match/term-finder';
+import { distinctTerms, termKey } from '../match/spellings';
+import { createTermFinder } from '../match/term-finder';
 import { termsOf, type RequirementTerms } from '../requirement';
 
 export interface SharedTerm {
@@ -12,27 +21,35 @@ export interface SharedTerm {
 
 const MAX_TERMS = 5;
 
-/** Terms related to a requirement that several of the texts share and that it lacks, most shared first. */
-export function suggestTermsFrom(texts: readonly string[], requirement: RequirementTerms): SharedTerm[] {
-  const own = readWords(termsOf(requirement).join('; '));
-  const ownKeys = new Set(termsOf(requirement).map(termKey));
-  const names = new Set(findSkills(own).map(({ entry }) => entry.name));
-  const roles = new Set(findTitles(own).map(({ entry }) => entry));
-  const related = new Set(
-    OCCUPATIONS.filter((job) => roles.has(job) || job.core.some((name) => names.has(name))).flatMap(
-      ({ core }) => core,
-    ),
-  );
-  const counts = new Map<string, number>();
-  for (const text of texts) {
-    const found = findSkills(readWords(text)).filter(
-      ({ entry, negated }) => !negated && related.has(entry.name),
-    );
-    for (const term of new Set(found.map((skill) => skill.term)))
-      counts.set(term, (counts.get(term) ?? 0) + 1);
+/** Synonyms first, then nearby job titles for a role, or skills of the same kind that go with a skill. */
+function relatedTerms(requirement: RequirementTerms): string[] {
+  const words = readWords(termsOf(requirement).join('; '));
+  const skills = findSkills(words).map(({ entry }) => entry);
+  const roles = findTitles(words).map(({ entry }) => entry);
+  if (requirement.kind === 'any' && roles.length > skills.length) {
+    return [...new Set([...roles, ...roles.flatMap(occupationsInField)])].flatMap(({ titles }) => titles);
   }
-  return Array.from(counts, ([term, count]) => ({ term, count }))
-    .filter(({ term, count }) => count >= 2 && !ownKeys.has(termKey(term)))
+  const companions = OCCUPATIONS.filter(({ core, vocabulary }) =>
+    skills.some(({ name }) => core.includes(name) || vocabulary.includes(name)),
+  )
+    .flatMap(coreSkills)
+    .filter((other) =>
+      skills.some((skill) => skill.kind === other.kind && isGeneral(skill) === isGeneral(other)),
+    );
+  return [...new Set([...skills, ...companions])].flatMap(skillTerms);
+}
+
+/** Terms related to a requirement that it lacks and that several of the texts share, most shared first. */
+export function suggestTermsFrom(texts: readonly string[], requirement: RequirementTerms): SharedTerm[] {
+  const own = new Set(termsOf(requirement).map(termKey));
+  const terms = distinctTerms(relatedTerms(requirement)).filter((term) => !own.has(termKey(term)));
+  const find = createTermFinder(terms);
+  const foundByText = texts.map(
+    (text) => new Set(find(codesOf(readWords(text))).flatMap(({ term, negated }) => (negated ? [] : term))),
+  );
+  return terms
+    .map((term, index) => ({ term, count: foundByText.filter((found) => found.has(index)).length }))
+    .filter(({ count }) => count >= 2)
     .sort((a, b) => b.count - a.count)
     .slice(0, MAX_TERMS);
 }

@@ -45,7 +45,7 @@ export const HOSPITALITY = defineField({
         piping, scone, bagel, artisan, wedding cake, filling, weigh, shape, sheeter, allergen`,
     },
     {
-      titles: `Waiter, server, waitress, waiting staff, food server, restaurant host, front of house assistant`,
+      titles: `Waiter, restaurant server, banquet server, waitress, waiting staff, food server, restaurant host, front of house assistant`,
       core: `Table service, Customer service, Order taking, Point of sale, Cash handling, Upselling, Food safety,
         Menu knowledge`,
       vocabulary: `guest, table, section, menu, specials, order, tray, course, dining room, seat, reservation, bill,
