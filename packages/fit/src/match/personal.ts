@@ -7,7 +7,7 @@ const PROTECTED = wordSet(`age aged young younger youthful old older born birth 
   transgender nonbinary gay lesbian heterosexual pregnant
   nationality ethnicity ethnic race racial caucasian hispanic latino latina asian african immigrant
   religion religious christian catholic protestant muslim islam jewish hindu sikh buddhist atheist mormon
-  married unmarried single divorced widowed marital husband wife spouse mother father childless`);
+  married unmarried single divorced widowed marital disability husband wife spouse mother father childless`);
 const QUALIFIERS = wordSet('year years under over status only preferred or and of date');
 
 const CONTACT =

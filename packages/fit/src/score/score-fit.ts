@@ -15,6 +15,10 @@ export function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
+export function roundHalfUp(value: number): number {
+  return Math.floor(value + 0.5 + TOLERANCE);
+}
+
 /** Unrounded points for each requirement, then for the answers. */
 export function exactPoints({ weights, credits, answered, asked }: ScoreInput): number[] {
   const allWeight = sum(weights) || 1;
@@ -27,5 +31,5 @@ export function exactPoints({ weights, credits, answered, asked }: ScoreInput): 
 
 /** 70% weighted coverage plus 30% answer completeness, halves rounded up. */
 export function scoreFit(input: ScoreInput): number {
-  return Math.floor(sum(exactPoints(input)) + 0.5 + TOLERANCE);
+  return roundHalfUp(sum(exactPoints(input)));
 }

@@ -44,7 +44,10 @@ const EVERYDAY = new Set(
   responsibility responsible result review right role run schedule seek self senior serve service set several share shift
   simple situation small solution solve specific staff standard start state status stay success suitable summary support
   take talent task team technique thing think time timely today together tool top total track type unique update value
-  variety want way week weekend wide willing world ability etc inc llc ltd day monday friday ii iii iv`),
+  variety want way week weekend wide willing world ability etc inc llc ltd day monday friday ii iii iv
+  education degree diploma bachelor master college school certification licence technology technical client customer
+  hand point highlight gain deal relationship availability physical mental demand attribute philosophy setup
+  vp vice president head director manager`),
     stemOf,
   ),
 );
@@ -59,7 +62,7 @@ export function isTelling({ form, stem }: Token): boolean {
     !FRAMING.has(form) &&
     !EVERYDAY.has(stem) &&
     !isProtectedWord(form) &&
-    /^\D/.test(form) &&
+    /^\D./.test(form) &&
     !/.{4}ly$/.test(form)
   );
 }

@@ -22,12 +22,20 @@ const MAX_PHRASE_LENGTH = 60;
 const PACKAGING =
   /(?: (?:technolog(?:y|ies)|tools?|principles|methodolog(?:y|ies)|methods|techniques|concepts|systems?|software|practices|procedures|processes|platforms?|frameworks?|databases?|applications?|development|programming|environments?|solutions|languages?|standards|protocols))+$/i;
 
+/** A lone adjective, or a phrase that ends in an adverb, is half a thought. */
+const UNFINISHED = /^\w{4,}(?:al|ic|ive|ous|ful|ed)$|\w{4}ly$/;
+/** Two lines that pasting has joined: "ExperienceBachelor's degree". */
+const RUN_TOGETHER = /[a-z]{7}[A-Z]|[A-Z]{6}[a-z]{2}/;
+
 function overlap(a: Span, b: Span): boolean {
   return a.start < b.end && b.start < a.end;
 }
 
-function readsAsSkill({ tokens, start, end }: Phrase): boolean {
+function readsAsSkill(text: string, { tokens, start, end }: Phrase): boolean {
+  const forms = tokens.map(({ form }) => form).join(' ');
   return (
+    !UNFINISHED.test(forms) &&
+    !RUN_TOGETHER.test(text.slice(start, end)) &&
     tokens.length <= MAX_PHRASE_WORDS &&
     end - start <= MAX_PHRASE_LENGTH &&
     tokens.some(isTelling) &&
@@ -59,7 +67,7 @@ export function findMentions({ text, section }: Statement): Mention[] {
       asked: asked.some((phrase) => overlap(phrase, spanOf(found))),
     }));
   const fromAd = asked
-    .filter((phrase) => readsAsSkill(phrase) && !known.some((span) => overlap(span, phrase)))
+    .filter((phrase) => readsAsSkill(text, phrase) && !known.some((span) => overlap(span, phrase)))
     .map(({ start, end }): Mention => {
       const phrase = text.slice(start, end);
       const terms = distinctTerms([phrase, phrase.replace(PACKAGING, '')]).filter((term) =>

@@ -6,6 +6,8 @@ export interface Statement {
 }
 
 const MAX_AD_LENGTH = 30_000;
+const MAX_STATEMENTS = 400;
+const MAX_STATEMENT_LENGTH = 1000;
 
 const HEADINGS: [Section | 'boilerplate', string][] = [
   [
@@ -42,7 +44,7 @@ const RUN_IN_HEADING =
   /(?:(?:Required|Minimum|Preferred|Essential|Job|Key|Primary|Physical) )?(?:Responsibilities|Duties|Requirements|Qualifications|Benefits)(?=\s*(?::|\p{Lu}))|(?:(?:PREFERRED|PHYSICAL) )?(?:RESPONSIBILITIES|DUTIES|REQUIREMENTS|QUALIFICATIONS|BENEFITS)/gu;
 
 const BOILERPLATE =
-  /equal (?:employment )?opportunit|\bEEO\b|\bEOE\b|affirmative action|regard(?:less of| to) (?:race|age|gender)|sexual orientation|veteran status|reasonable (?:accommodation|adjustment)|401\s?\(?k|paid (?:time off|holiday|vacation|leave|training)|\bPTO\b|(?:dental|vision|life|health) (?:insurance|cover|plan)s?(?! (?:claims|billing|sales))|medical, dental|competitive (?:salary|pay|wage|comp|benefit)|benefits? package|pension scheme|days['’]? (?:holiday|annual leave)|tuition|parental leave|stock options|gym membership|\bwe (?:offer|provide)\b|apply (?:now|today|online)|to apply\b[,:]|(?:send|submit|attach|email|forward) (?:us )?(?:your |a )?(?:resume|cv)|drug[- ](?:free|screen|test)|background check|per (?:hour|annum)|[$£€]\s?\d|visit (?:us|our)|\blift(?:ing)? (?:up to )?\d|(?:authori[sz]ed|eligible|right) to work|years (?:of age|old)/i;
+  /equal (?:employment )?opportunit|\bEEO\b|\bEOE\b|affirmative action|regard(?:less of| to) (?:race|age|gender)|sexual orientation|national origin|race, |gender identity|protected (?:by|class|veteran|characteristic)|marital status|without discrimination|veteran status|reasonable (?:accommodation|adjustment)|401\s?\(?k|paid (?:time off|holiday|vacation|leave|training)|\bPTO\b|(?:dental|vision|life|health) (?:insurance|cover|plan)s?(?! (?:claims|billing|sales))|medical, dental|competitive (?:salary|pay|wage|comp|benefit)|benefits? package|pension scheme|days['’]? (?:holiday|annual leave)|tuition|parental leave|stock options|gym membership|\bwe (?:offer|provide)\b|apply (?:now|today|online)|to apply\b[,:]|(?:send|submit|attach|email|forward) (?:us )?(?:your |a )?(?:resume|cv)|drug[- ](?:free|screen|test)|background check|per (?:hour|annum)|[$£€]\s?\d|visit (?:us|our)|\blift(?:ing)? (?:up to )?\d|(?:authori[sz]ed|eligible|right) to work|years (?:of age|old)/i;
 /** "Two years as a buyer" names a job, and its words are no skills. */
 const PAST_ROLE = /\b(?:years?|experience|worked|working|served)\b[^,]{0,30}(?<!such|well)\sas\b(?! well)/i;
 const WISH =
@@ -66,7 +68,9 @@ function splitStatements(description: string): string[] {
         .replace(/\s+/g, ' ')
         .trim(),
     )
-    .filter(Boolean);
+    .filter(Boolean)
+    .slice(0, MAX_STATEMENTS)
+    .map((line) => line.slice(0, MAX_STATEMENT_LENGTH));
 }
 
 /** The ad's sentences and bullet points by section, without benefits, company talk and legal text. */

@@ -1,5 +1,6 @@
 import { closestOccupations, fieldVocabulary } from '../lexicon/lookup';
 import type { Occupation } from '../lexicon/types';
+import { NEGATED } from '../match/codes';
 import { isProtectedWord } from '../match/personal';
 import { readWords } from '../match/read-words';
 import { distinctTerms } from '../match/spellings';
@@ -59,7 +60,7 @@ function widerVocabulary(
   const wordsIn = (...sections: Statement['section'][]): string[] =>
     statements
       .filter(({ section }) => sections.includes(section))
-      .flatMap(({ text }) => readWords(text).filter(isTelling))
+      .flatMap(({ text }) => readWords(text).filter((word) => isTelling(word) && !(word.code & NEGATED)))
       .map(({ form }) => form);
   const adWords = [
     ...wordsIn('required'),

@@ -20,6 +20,7 @@ const LINE_BREAK = String.raw`[-\u00AD\u2010][ \t]*\r?\n[ \t]*(?!${COMPOUND_TAIL
 
 const WORD = new RegExp(
   [
+    '[A-Za-z][a-z]*(?<!js)(?=[ ,])', // Most words are plain, and end here without the slower tests.
     String.raw`(?:[cCgG]\+\+|[cCfFjJ][#♯]|(?:A|Security|Network|Linux)\+(?!\p{L}))`,
     String.raw`(?:(?<!${LETTER}|\.)|(?<=\b(?:[aA][sS][pP]|[vV][bB]|[aA][dD][oO])))\.[nN][eE][tT]${WORD_END}`,
     String.raw`(?:[A-Z]\.){1,4}[A-Z]${WORD_END}(?![+#])|Ph\.D${WORD_END}`,

@@ -36,7 +36,8 @@ export const AGRICULTURE = defineField({
         sustainable, food security, cooperative, rural, watershed, GIS, commodity`,
     },
     {
-      titles: `Gardener, landscaper, groundskeeper, horticulturist, landscape gardener, greenkeeper`,
+      titles: `Gardener, landscaper, groundskeeper, horticulturist, landscape gardener, greenkeeper,
+        landscape laborer, landscape technician, grounds worker`,
       core: `Landscaping, Horticulture, Lawn care, Pruning, Irrigation, Pesticide application, Hardscaping,
         Power tools`,
       vocabulary: `garden, lawn, mow, edge, trim, strimmer, blower, mulch, weed, plant, shrub, tree, flower bed,

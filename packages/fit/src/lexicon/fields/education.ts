@@ -32,7 +32,8 @@ export const EDUCATION = defineField({
   occupations: [
     {
       titles: `Teacher, primary teacher, elementary teacher, secondary teacher, high school teacher,
-        substitute teacher, classroom teacher, math teacher, English teacher, science teacher, educator`,
+        substitute teacher, classroom teacher, math teacher, English teacher, science teacher, educator,
+        school teacher, student teacher, middle school teacher, kindergarten teacher`,
       core: `Teaching, Lesson planning, Classroom management, Curriculum development, Student assessment,
         Differentiated instruction, Teaching licence, Parent communication`,
       vocabulary: `student, pupil, classroom, lesson, unit, grade, homework, literacy, reading, writing, math, science,

@@ -38,7 +38,8 @@ export const ENGINEERING = defineField({
   occupations: [
     {
       titles: `Mechanical engineer, design engineer, mechanical design engineer, product engineer, project engineer,
-        R&D engineer`,
+        R&D engineer, mechanical designer, HVAC engineer, tooling engineer, automotive engineer,
+        mechanical engineering intern`,
       core: `Mechanical design, CAD, SolidWorks, GD&T, Finite element analysis, Prototyping,
         Design for manufacture, Root cause analysis, Product development`,
       vocabulary: `mechanical, assembly, component, tolerance, drawing, 3D model, BOM, stress, thermal, fatigue,
@@ -48,7 +49,8 @@ export const ENGINEERING = defineField({
     },
     {
       titles: `Electrical engineer, electronics engineer, hardware engineer, power systems engineer,
-        electronics technician, electrical design engineer`,
+        electronics technician, electrical design engineer, RF engineer, electrical designer, PCB designer,
+        power engineer, electrical engineering intern`,
       core: `Electrical design, Circuit design, PCB design, Power systems, Test equipment, Blueprint reading,
         MATLAB, AutoCAD, Troubleshooting`,
       vocabulary: `circuit, schematic, voltage, current, analog, digital, RF, amplifier, filter, power supply,
@@ -68,7 +70,8 @@ export const ENGINEERING = defineField({
     },
     {
       titles: `Manufacturing engineer, process engineer, industrial engineer, production engineer,
-        continuous improvement engineer, engineering technician`,
+        continuous improvement engineer, engineering technician, methods engineer, lean engineer, packaging engineer,
+        process technician`,
       core: `Lean manufacturing, Six Sigma, Process improvement, Root cause analysis, Manufacturing processes,
         Statistical process control, FMEA, CAD`,
       vocabulary: `cycle time, takt, throughput, yield, scrap, OEE, downtime, bottleneck, line balancing, time study,
@@ -113,7 +116,8 @@ export const ENGINEERING = defineField({
     },
     {
       titles: `Production operator, machine operator, assembler, production worker, factory worker,
-        production operative, manufacturing associate`,
+        production operative, manufacturing associate, production associate, production technician,
+        manufacturing technician, assembly worker, packer`,
       core: `Machine operation, Assembly, Quality control, Production line work, Packing, Health and safety,
         Power tools, Good manufacturing practice`,
       vocabulary: `line, machine, conveyor, part, component, pallet, label, inspect, defect, scrap, feed, load, unload,
@@ -139,7 +143,8 @@ export const ENGINEERING = defineField({
         fabrication, field measurement, general arrangement, standards`,
     },
     {
-      titles: `Automotive technician, mechanic, auto mechanic, vehicle technician, diesel mechanic, MOT tester`,
+      titles: `Automotive technician, mechanic, auto mechanic, vehicle technician, diesel mechanic, MOT tester,
+        diesel technician, truck mechanic, fleet mechanic, auto technician, lube technician, heavy equipment mechanic`,
       core: `Vehicle repair, Vehicle diagnostics, Brake systems, Engine repair, Steering and suspension,
         Mechanic certification, Preventive maintenance, Driving licence`,
       vocabulary: `vehicle, car, truck, engine, transmission, clutch, gearbox, tire, tyre, alignment, oil change,

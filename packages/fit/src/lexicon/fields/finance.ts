@@ -49,7 +49,8 @@ export const FINANCE = defineField({
   occupations: [
     {
       titles: `Accountant, staff accountant, senior accountant, management accountant, financial accountant,
-        accounting manager, financial controller, controller, CPA`,
+        accounting manager, financial controller, controller, CPA, accounting supervisor, cost accountant,
+        comptroller, accounting analyst`,
       core: `General ledger, Account reconciliation, Financial reporting, Month-end close, Journal entries,
         Accounts payable, Accounts receivable, GAAP, Accounting qualification, Excel, Budgeting`,
       vocabulary: `accounting, ledger, accrual, prepayment, depreciation, fixed asset, balance sheet, income statement,
@@ -60,7 +61,8 @@ export const FINANCE = defineField({
     },
     {
       titles: `Bookkeeper, accounts assistant, accounts payable clerk, accounts receivable clerk, accounting clerk,
-        billing specialist, accounts payable specialist, finance assistant`,
+        billing specialist, accounts payable specialist, finance assistant, accounting assistant,
+        accounting specialist, accounts clerk, billing clerk, accounts receivable specialist`,
       core: `Bookkeeping, Accounts payable, Accounts receivable, Invoicing, Account reconciliation, QuickBooks,
         Data entry, Excel, General ledger`,
       vocabulary: `invoice, vendor, supplier, statement, check run, payment run, purchase order, three-way match,

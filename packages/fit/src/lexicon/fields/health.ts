@@ -62,7 +62,8 @@ export const HEALTH = defineField({
   occupations: [
     {
       titles: `Registered nurse, nurse, RN, staff nurse, charge nurse, RGN, nurse practitioner, LPN, LVN,
-        nurse manager, clinical nurse`,
+        nurse manager, clinical nurse, licensed practical nurse, licensed vocational nurse, nursing supervisor,
+        nursing director, nurse educator`,
       core: `Patient care, Nursing licence, Medication administration, Patient assessment, Care planning,
         Basic life support, Electronic health records, Wound care, IV therapy, Infection control`,
       vocabulary: `nursing, patient, bedside, ward, ICU, acute, triage, medication, IV, wound, catheter, vital signs,
@@ -72,8 +73,8 @@ export const HEALTH = defineField({
         oncology, surgical, hospital, home health, immunization, sepsis, acuity`,
     },
     {
-      titles: `Healthcare assistant, nursing assistant, CNA, HCA, caregiver, care assistant, carer,
-        home health aide, care worker, patient care technician`,
+      titles: `Healthcare assistant, nursing assistant, CNA, HCA, caregiver, care assistant, carer, home health aide,
+        care worker, patient care technician, nurse aide, personal care aide, nurse assistant`,
       core: `Personal care, Patient care, Vital signs, Moving and handling, Care certificate, Dementia care,
         Infection control, Care planning, CPR`,
       vocabulary: `resident, bathing, grooming, toileting, feeding, dressing, hygiene, mobility, wheelchair, ambulate,

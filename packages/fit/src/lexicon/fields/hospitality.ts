@@ -28,7 +28,7 @@ export const HOSPITALITY = defineField({
   occupations: [
     {
       titles: `Chef, cook, sous chef, head chef, executive chef, line cook, chef de partie, prep cook,
-        kitchen manager, commis chef, pastry chef`,
+        kitchen manager, commis chef, pastry chef, grill cook, kitchen supervisor, short order cook`,
       core: `Food preparation, Menu development, Food safety, Kitchen management, Food costing,
         Inventory management, Culinary arts, Catering, Team management`,
       vocabulary: `kitchen, menu, recipe, dish, cuisine, ingredient, grill, saute, fry, roast, bake, sauce, soup, salad,

@@ -26,7 +26,8 @@ export const MARKETING = defineField({
   occupations: [
     {
       titles: `Marketing manager, marketing coordinator, marketing executive, brand manager, marketing director,
-        marketing specialist, product marketing manager, head of marketing`,
+        marketing specialist, product marketing manager, head of marketing, marketing assistant, marketing associate,
+        marketing analyst, marketing consultant, marketing officer, VP of marketing, CMO, advertising manager`,
       core: `Marketing strategy, Campaign management, Brand management, Digital marketing, Market research,
         Content marketing, Social media, Email marketing, Budgeting`,
       vocabulary: `campaign, brand, positioning, messaging, launch, go-to-market, collateral, brochure, advertising,

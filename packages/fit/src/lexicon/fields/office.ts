@@ -22,7 +22,9 @@ export const OFFICE = defineField({
   occupations: [
     {
       titles: `Administrative assistant, office administrator, administrator, secretary, office manager,
-        office assistant, admin assistant, office clerk, office coordinator`,
+        office assistant, admin assistant, office clerk, office coordinator, administrative coordinator,
+        administrative specialist, administrative officer, clerical assistant, administrative associate,
+        office specialist`,
       core: `Office administration, Microsoft Office, Calendar management, Data entry, Filing, Correspondence,
         Phone handling, Record keeping`,
       vocabulary: `office supplies, mail, courier, fax, copy, scan, memo, letter, minutes, agenda, meeting, travel,
@@ -42,7 +44,7 @@ export const OFFICE = defineField({
     },
     {
       titles: `Receptionist, front desk receptionist, front desk coordinator, switchboard operator,
-        front office assistant`,
+        front office assistant, front desk clerk, front desk associate, front office coordinator`,
       core: `Reception, Phone handling, Appointment booking, Greeting visitors, Customer service,
         Microsoft Office, Data entry, Filing`,
       vocabulary: `visitor, lobby, sign-in, badge, caller, message, transfer calls, voicemail, mail, package, delivery,
@@ -53,7 +55,9 @@ export const OFFICE = defineField({
     {
       titles: `Customer service representative, call center agent, customer service advisor,
         customer support specialist, call centre agent, customer care representative, contact center agent,
-        customer service manager, customer advocate, call center manager`,
+        customer service manager, customer advocate, call center manager, customer service associate,
+        customer service agent, customer service specialist, CSR, call center representative,
+        client service representative`,
       core: `Customer service, Call handling, Complaint handling, CRM, Order processing, Live chat, Data entry,
         Conflict resolution`,
       vocabulary: `call, caller, inbound, outbound, inquiry, escalation, ticket, queue, refund, return, billing,

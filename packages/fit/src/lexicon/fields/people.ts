@@ -26,7 +26,8 @@ export const PEOPLE = defineField({
     {
       titles: `HR generalist, HR manager, human resources manager, HR business partner, HR advisor, HR coordinator,
         HR assistant, HR specialist, human resources generalist, HR director, people partner, HR officer,
-        human resources specialist`,
+        human resources specialist, HR administrator, HR analyst, HR consultant, HR representative, personnel manager,
+        employee relations manager, head of HR, VP of HR, HR associate`,
       core: `Human resources, Employee relations, Recruitment, Onboarding, Benefits administration,
         Employment law, Performance management, HRIS, Payroll, HR certification`,
       vocabulary: `employee, personnel, new hire, termination, exit interview, handbook, policy, investigation,

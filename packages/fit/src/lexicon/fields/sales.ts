@@ -31,7 +31,8 @@ export const SALES = defineField({
     {
       titles: `Sales representative, account executive, sales executive, sales manager, sales consultant,
         territory manager, sales director, inside sales representative, outside sales representative, sales rep,
-        regional sales manager`,
+        regional sales manager, salesperson, sales agent, sales specialist, sales professional, VP of sales,
+        account representative, head of sales, inside sales, outside sales`,
       core: `Sales, Prospecting, Account management, Closing deals, Sales targets, CRM, Negotiation,
         Relationship management, Presentations`,
       vocabulary: `prospect, lead, pipeline, territory, quota, commission, revenue, cold call, demo, proposal, quote,
@@ -62,7 +63,8 @@ export const SALES = defineField({
     },
     {
       titles: `Retail sales associate, sales associate, sales assistant, shop assistant, cashier, retail assistant,
-        store associate, checkout operator`,
+        store associate, checkout operator, retail associate, retail salesperson, sales clerk, store clerk,
+        retail sales consultant, key holder`,
       core: `Retail, Customer service, Cash handling, Point of sale, Merchandising, Stock replenishment,
         Upselling, Product knowledge`,
       vocabulary: `store, shop floor, sales floor, customer, register, till, checkout, merchandise, shelf, display,

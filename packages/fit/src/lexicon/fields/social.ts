@@ -19,7 +19,8 @@ export const SOCIAL = defineField({
   occupations: [
     {
       titles: `Social worker, case manager, caseworker, family support worker, clinical social worker,
-        social work assistant`,
+        social work assistant, LCSW, social services coordinator, social services director, child welfare specialist,
+        care coordinator`,
       core: `Social work, Case management, Needs assessment, Safeguarding, Crisis intervention, Care planning,
         Social work licence, Advocacy, Community resources`,
       vocabulary: `caseload, home visit, intake, case note, service plan, foster care, adoption, child welfare, abuse,

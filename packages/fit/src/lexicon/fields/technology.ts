@@ -73,7 +73,8 @@ export const TECHNOLOGY = defineField({
   occupations: [
     {
       titles: `Software engineer, software developer, programmer, developer, full stack developer,
-        full stack engineer, application developer, engineering manager, .NET developer, Java developer`,
+        full stack engineer, application developer, engineering manager, .NET developer, Java developer,
+        software development engineer, programmer analyst, software programmer, technical lead, PHP developer`,
       core: `Software development, Git, SQL, REST APIs, Automated testing, Agile, Code review, CI/CD,
         Object-oriented design`,
       vocabulary: `code, application, feature, bug, debug, refactor, repository, pull request, framework, library,
@@ -93,7 +94,8 @@ export const TECHNOLOGY = defineField({
     },
     {
       titles: `Frontend developer, front-end developer, frontend engineer, front-end engineer, web developer,
-        UI developer, React developer`,
+        UI developer, React developer, web designer, web engineer, JavaScript developer, UI engineer, webmaster,
+        web programmer`,
       core: `JavaScript, HTML, CSS, React, TypeScript, Responsive design, Web accessibility, REST APIs, Git,
         Automated testing`,
       vocabulary: `frontend, component, browser, DOM, single-page, hook, state management, Redux, Angular, Vue, Next.js,
@@ -123,7 +125,8 @@ export const TECHNOLOGY = defineField({
     {
       titles: `IT support technician, help desk technician, IT support specialist, desktop support technician,
         service desk analyst, IT technician, technical support engineer, IT specialist,
-        information technology specialist`,
+        information technology specialist, computer technician, PC technician, help desk analyst, IT analyst,
+        IT support engineer, technical support specialist, IT coordinator, desktop engineer`,
       core: `Technical support, Troubleshooting, Windows, Active Directory, Computer hardware, Networking,
         Ticketing system, Microsoft Office`,
       vocabulary: `ticket, end user, desktop, laptop, printer, peripheral, workstation, password reset, imaging,
@@ -133,7 +136,9 @@ export const TECHNOLOGY = defineField({
     },
     {
       titles: `Systems administrator, IT manager, system administrator, sysadmin, IT director,
-        information technology manager, systems engineer, IT administrator, director of information technology`,
+        information technology manager, systems engineer, IT administrator, director of information technology,
+        IT supervisor, server administrator, Linux administrator, systems admin, infrastructure manager, CIO,
+        information systems manager`,
       core: `Systems administration, IT infrastructure, Windows Server, Active Directory, Virtualisation,
         Networking, Backup and recovery, Information security, Technical support`,
       vocabulary: `server, network, firewall, Exchange, DNS, DHCP, group policy, SAN, storage, data center, patch,

@@ -81,8 +81,9 @@ export const TRADES = defineField({
         measure, cut, level, hang, kitchen, hardwood, veneer, laminate, millwork, sheathing, countertop`,
     },
     {
-      titles: `Construction manager, site manager, construction superintendent, construction project manager,
-        foreman, general contractor, site supervisor, superintendent`,
+      titles: `Construction manager, site manager, construction superintendent, construction project manager, foreman,
+        general contractor, site supervisor, superintendent, construction supervisor, construction coordinator,
+        assistant superintendent`,
       core: `Construction management, Subcontractor management, Project management, Scheduling, Health and safety,
         Blueprint reading, Cost estimating, Building codes, Change orders, Budgeting`,
       vocabulary: `construction, jobsite, subcontractor, contractor, RFI, submittal, punch list, snagging, permit,
@@ -142,7 +143,8 @@ export const TRADES = defineField({
     },
     {
       titles: `Maintenance technician, handyman, maintenance mechanic, maintenance engineer, millwright,
-        building engineer, caretaker`,
+        building engineer, caretaker, maintenance worker, maintenance supervisor, maintenance manager,
+        facilities technician, industrial mechanic, mechanical technician`,
       core: `Preventive maintenance, Troubleshooting, Mechanical repair, Hydraulics, Pneumatics,
         Electrical installation, Plumbing, CMMS, Power tools`,
       vocabulary: `work order, breakdown, repair, bearing, gearbox, pump, motor, conveyor, belt, chain, lubricate,

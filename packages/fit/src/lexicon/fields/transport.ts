@@ -47,7 +47,8 @@ export const TRANSPORT = defineField({
     },
     {
       titles: `Warehouse operative, warehouse associate, forklift operator, picker packer, material handler,
-        warehouse worker, shipping and receiving clerk, forklift driver`,
+        warehouse worker, shipping and receiving clerk, forklift driver, shipping clerk, receiving clerk,
+        order picker, stock clerk, inventory clerk, stocker`,
       core: `Picking and packing, Forklift, Shipping and receiving, Inventory management, RF scanner,
         Manual handling, Loading and unloading, Health and safety`,
       vocabulary: `warehouse, pallet, pallet jack, dock, bay, rack, bin, put-away, pick, pack, shrink wrap, label,
