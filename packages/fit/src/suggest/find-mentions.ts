@@ -1,5 +1,6 @@
 import { findSkills, findTitles, outermost, skillTerms, type Found } from '../lexicon/lookup';
 import type { Skill } from '../lexicon/types';
+import { findDenials } from '../match/negation';
 import { isProtectedWord } from '../match/personal';
 import { readWords } from '../match/read-words';
 import { distinctTerms } from '../match/spellings';
@@ -43,8 +44,22 @@ function readsAsSkill(text: string, { tokens, start, end }: Phrase): boolean {
   );
 }
 
+function askedPhrases({ text, section }: Statement): Phrase[] {
+  if (section !== 'required' && section !== 'preferred') return [];
+  const denials = findDenials(text);
+  return findPhrases(text).filter((phrase) => phrase.asked && !denials.some((span) => overlap(span, phrase)));
+}
+
+/** What a sentence asks for, in its own words. */
+export function askedWording(statement: Statement): string[] {
+  return askedPhrases(statement)
+    .filter((phrase) => readsAsSkill(statement.text, phrase))
+    .map(({ start, end }) => statement.text.slice(start, end));
+}
+
 /** The skills that a sentence names, in its order. Unknown ones are taken only where it asks for them. */
-export function findMentions({ text, section }: Statement): Mention[] {
+export function findMentions(statement: Statement): Mention[] {
+  const { text } = statement;
   const words = readWords(text);
   const spanOf = ({ first, last }: Found<unknown>): Span => ({
     start: words[first]?.start ?? 0,
@@ -52,10 +67,7 @@ export function findMentions({ text, section }: Statement): Mention[] {
   });
   const skills = outermost(findSkills(words));
   const known = [...skills, ...findTitles(words)].map(spanOf);
-  const asked =
-    section === 'required' || section === 'preferred'
-      ? findPhrases(text).filter((phrase) => phrase.asked)
-      : [];
+  const asked = askedPhrases(statement);
 
   const fromLexicon = skills
     .filter(({ negated }) => !negated)

@@ -18,7 +18,7 @@ const SECTION_PRIORITY: Record<Section, number> = {
 };
 const TITLE_PRIORITY = 4;
 /** For an occupation's most defining skill where the ad leaves it unsaid; each later one gets a step less. */
-const UNSAID_PRIORITY = 3;
+const UNSAID_PRIORITY = 3.5;
 const SMALL_STEP = 0.25;
 const LEAST_PRIORITY = 2;
 const FEWEST_NEEDS = 5;
@@ -43,7 +43,7 @@ function statedNeeds(title: string, statements: readonly Statement[]): Map<strin
   for (const statement of statements.filter(({ section }) => section !== 'history')) {
     // A line's first skill is its point, so one long list can't crowd out the other lines.
     findMentions(statement).forEach((mention, at) =>
-      add(mention, SECTION_PRIORITY[statement.section] - Math.min(at, 2) / 2),
+      add(mention, SECTION_PRIORITY[statement.section] - Math.min(at, 2)),
     );
   }
   return needs;

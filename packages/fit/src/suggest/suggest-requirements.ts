@@ -6,6 +6,7 @@ import { readWords } from '../match/read-words';
 import { distinctTerms } from '../match/spellings';
 import type { Requirement } from '../requirement';
 import { capitalise, isTelling } from './ad-wording';
+import { askedWording } from './find-mentions';
 import { findNeeds, type Need } from './find-needs';
 import { findOccupations, type JobKind } from './find-occupations';
 import { findPhrases } from './find-phrases';
@@ -70,6 +71,7 @@ function widerVocabulary(
   return distinctTerms([
     ...occupations.flatMap((job) => [...job.vocabulary, ...job.core, ...fieldVocabulary(job)]),
     ...needs.slice(0, MAX_AD_WORDS).map(({ label }) => label),
+    ...statements.flatMap(askedWording).slice(0, MAX_AD_WORDS),
     ...distinctTerms(adWords).slice(0, MAX_AD_WORDS),
   ]);
 }
