@@ -1,5 +1,0 @@
-import { defineRoutes } from '../core/route';
-
-export type TemplateEvents = Record<never, never>;
-
-export const templateRoutes = defineRoutes({});

@@ -1,3 +1,0 @@
-import { defineRoutes } from '../core/route';
-
-export const transferRoutes = defineRoutes({});
