@@ -1,2 +1,2 @@
 // Import here each module that calls `registerWriteRule`. Screens load lazily, but the queue replays at start-up.
-export {};
+import './candidates/moveRule';
