@@ -150,8 +150,7 @@ CREATE TABLE "idempotent_replies" (
 CREATE TABLE "installation" (
 	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"mode" text NOT NULL,
-	"secret" text NOT NULL,
-	"restored_at" timestamp(3) with time zone
+	"secret" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "socket_io_attachments" (

@@ -7,7 +7,7 @@ import { openInstallation } from './db/installation';
 import { openDatabase } from './db/open';
 import { modules } from './modules';
 import { Background } from './platform/background';
-import { systemClock, type Clock } from './platform/clock';
+import { SECOND, systemClock, type Clock } from './platform/clock';
 import type { Config } from './platform/config';
 import { createHttpApp } from './platform/http/app';
 import { forgetOldReplies } from './platform/http/idempotency';
@@ -15,6 +15,8 @@ import { Live } from './platform/live';
 import { createLog } from './platform/log';
 import type { Runtime } from './platform/runtime';
 import { StartupProblem } from './platform/startupProblem';
+
+const SHUTDOWN_GRACE = 3 * SECOND;
 
 export interface RunningServer {
   runtime: Runtime;
@@ -44,7 +46,7 @@ export async function startServer(config: Config, replacements: Replacements = {
     stops.push(close);
     const db = databaseOn(pool);
     const { secret } = await openInstallation(db, config.mode);
-    const adapters = { ...(await createAdapters(config)), ...replacements.adapters };
+    const adapters = { ...createAdapters(config), ...replacements.adapters };
     stops.push(() => closeAdapters(adapters));
 
     const jobs = modules.flatMap((module) => module.jobs ?? []);
@@ -72,9 +74,11 @@ export async function startServer(config: Config, replacements: Replacements = {
     url = await listen(app, config);
     stops.push(async () => {
       runtime.live.endConnections();
+      // Requests under way get a moment to finish; a client that only keeps its connection open does not.
+      const cutOff = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE);
       await app.close();
+      clearTimeout(cutOff);
     });
-    for (const { start } of modules) if (start) stops.push(await start(runtime));
     return { runtime, url, stop };
   } catch (error) {
     await stop();

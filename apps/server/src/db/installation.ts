@@ -6,7 +6,7 @@ import { installation } from './schema/installation';
 
 const WAY_FORWARD: Record<Mode, string> = {
   local:
-    'This database was used in local mode, where anyone could sign in under any address. Run "hiredeck claim" to take it live, or start with another DATA_DIR or DATABASE_URL.',
+    'This database was used in local mode, where anyone could sign in under any address. Go live with another DATA_DIR or DATABASE_URL, or unset PUBLIC_URL.',
   production:
     'This database belongs to a live server, and local mode would let anyone sign in to it. Set PUBLIC_URL, or start with another DATA_DIR or DATABASE_URL.',
 };

@@ -55,10 +55,6 @@ export function announce(ctx: Writing, kind: LiveSubject, subjects: Subject[]): 
   }
 }
 
-export function announceToMember(tx: Transaction, memberId: string, event: LiveEventName, id: string): void {
-  tx.announcements.add(event, [rooms.member(memberId)], id);
-}
-
 /** Drops the sockets of those whose access changed. Apps that are still let in reconnect and refetch. */
 export function dropSockets(tx: Transaction, kind: 'member' | 'session' | 'workspace', ids: string[]): void {
   if (ids.length > 0) tx.afterCommit(() => tx.runtime.live.disconnect(ids.map(rooms[kind])));

@@ -57,6 +57,4 @@ export interface ServerModule<Table extends RouteTable = Record<never, never>> {
   sweeps?: Sweep[];
   /** Routes that answer with something other than JSON, such as public pages and downloads. */
   pages?: (app: FastifyInstance, runtime: Runtime) => void | Promise<void>;
-  /** Starts what runs for as long as the server does, and returns how to stop it. */
-  start?: (runtime: Runtime) => Promise<() => Promise<void>>;
 }

@@ -16,10 +16,8 @@ import { users, workspaces } from './accounts';
 export const installation = pgTable('installation', {
   only: boolean().primaryKey().default(true),
   mode: text().$type<'local' | 'production'>().notNull(),
-  /** Signs links and keys opt-out hashes. It moves with a backup, so both survive a restore. */
+  /** Signs links to files. */
   secret: text().notNull(),
-  /** Set by a restore: waiting messages stay put until an admin releases them. */
-  restored_at: instant(),
 });
 
 export const idempotentReplies = pgTable(
