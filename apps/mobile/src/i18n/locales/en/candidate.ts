@@ -63,6 +63,7 @@ export const candidate = {
     field: 'Answer',
     sheet: 'Type in an answer',
     label: 'Answer from {{name}}',
+    edit: 'Edit the answer to: {{question}}',
     video: 'Watch the video',
   },
   feed: {
