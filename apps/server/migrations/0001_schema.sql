@@ -58,6 +58,7 @@ CREATE TABLE "candidates" (
 	"last_name" text NOT NULL,
 	"email" text,
 	"phone" text,
+	"contact_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(first_name || ' ' || last_name || ' ' || coalesce(email, '') || ' ' || coalesce(phone, ''), nfkd), '[̀-ͯ]', '', 'g'))) STORED,
 	"source" text NOT NULL,
 	"origin" text NOT NULL,
 	"quiet" boolean DEFAULT false NOT NULL,
@@ -270,6 +271,7 @@ CREATE INDEX "candidates_stage_id_applied_at_id_index" ON "candidates" USING btr
 CREATE INDEX "candidates_workspace_id_fit_score_id_index" ON "candidates" USING btree ("workspace_id","fit_score","id");--> statement-breakpoint
 CREATE INDEX "candidates_job_id_fit_score_id_index" ON "candidates" USING btree ("job_id","fit_score","id");--> statement-breakpoint
 CREATE INDEX "candidates_tag_ids_index" ON "candidates" USING gin ("tag_ids");--> statement-breakpoint
+CREATE INDEX "candidates_contact_text_index" ON "candidates" USING gin ("contact_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "repeat_applications_candidate_id_index" ON "repeat_applications" USING btree ("candidate_id");--> statement-breakpoint
 CREATE INDEX "stage_counts_workspace_id_index" ON "stage_counts" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "events_candidate_id_created_at_index" ON "events" USING btree ("candidate_id","created_at");--> statement-breakpoint

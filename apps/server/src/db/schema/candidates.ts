@@ -15,7 +15,7 @@ import {
   uuid,
   type PgUUIDBuilderInitial,
 } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from '../columns';
+import { folded, instant, primaryId } from '../columns';
 import { workspaceId } from './accounts';
 import { jobs } from './jobs';
 import { stages } from './stages';
@@ -37,6 +37,9 @@ export const candidates = pgTable(
     last_name: text().notNull(),
     email: text(),
     phone: text(),
+    contact_text: text().generatedAlwaysAs(
+      folded(sql`first_name || ' ' || last_name || ' ' || coalesce(email, '') || ' ' || coalesce(phone, '')`),
+    ),
     source: text().notNull(),
     origin: text().$type<CandidateOrigin>().notNull(),
     /** Came by import or bulk upload and has not been moved yet, so gets no automatic message. */
@@ -69,6 +72,7 @@ export const candidates = pgTable(
     index().on(table.workspace_id, table.fit_score, table.id),
     index().on(table.job_id, table.fit_score, table.id),
     index().using('gin', table.tag_ids),
+    index().using('gin', table.contact_text.op('gin_trgm_ops')),
   ],
 );
 export type CandidateRow = typeof candidates.$inferSelect;

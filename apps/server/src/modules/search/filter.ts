@@ -1,5 +1,6 @@
 import type { ParsedRequestOf, Routes } from '@hiredeck/contract';
 import { sql, type SQL } from 'drizzle-orm';
+import { folded } from '../../db/columns';
 import { isAnyOf } from '../../db/database';
 import { candidates } from '../../db/schema/candidates';
 import { within } from '../../db/scope';
@@ -8,15 +9,11 @@ import { tagsNamed } from '../tags/ensureTags';
 
 export type CandidateQuery = ParsedRequestOf<Routes['listCandidates']>['query'];
 
-const ACCENTS = '[\u0300-\u036f]';
-
-function folded(text: SQL): SQL {
-  return sql`lower(regexp_replace(normalize(${text}, nfkd), ${ACCENTS}, '', 'g'))`;
+/** Folding can turn a look-alike into a wildcard, so wildcards are escaped after it. */
+function hasInContactText(word: string): SQL {
+  const escaped = sql`regexp_replace(${folded(sql`${word}::text`)}, '([%_#])', '#\\1', 'g')`;
+  return sql`${candidates.contact_text} like '%' || ${escaped} || '%' escape '#'`;
 }
-
-const contactText = folded(
-  sql`concat_ws(' ', ${candidates.first_name}, ${candidates.last_name}, ${candidates.email}, ${candidates.phone})`,
-);
 
 export async function matching(ctx: Reading, { job, stage, tag, q = '' }: CandidateQuery): Promise<SQL> {
   const tagIds = tag && (await tagsNamed(ctx, tag)).map(({ id }) => id);
@@ -26,10 +23,7 @@ export async function matching(ctx: Reading, { job, stage, tag, q = '' }: Candid
     job && oneOf(candidates.job_id, job),
     stage && oneOf(candidates.stage_id, stage),
     tagIds && sql`${candidates.tag_ids} && ${sql.param(tagIds)}`,
-    ...q
-      .split(/\s+/)
-      .filter(Boolean)
-      .map((word) => sql`strpos(${contactText}, ${folded(sql`${word}::text`)}) > 0`),
+    ...q.split(/\s+/).filter(Boolean).map(hasInContactText),
   );
 }
 
