@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { eq, getTableColumns, lt } from 'drizzle-orm';
+import { eq, getTableColumns, lt, ne } from 'drizzle-orm';
 import { candidates } from '../../db/schema/candidates';
 import { fitDigests } from '../../db/schema/fit';
 import { jobs } from '../../db/schema/jobs';
@@ -83,6 +83,8 @@ async function rescoreChunk(ctx: Writing, target: Target): Promise<void> {
         candidates,
         eq(candidates.job_id, job.id),
         lt(candidates.fit_version, job.requirements_version),
+        // Their digest is of earlier material, and their own scoring is already queued.
+        ne(candidates.fit_state, 'pending'),
       ),
     )
     .limit(RESCORING_CHUNK);

@@ -15,6 +15,13 @@ function hasInContactText(word: string): SQL {
   return sql`${candidates.contact_text} like '%' || ${escaped} || '%' escape '#'`;
 }
 
+/** Phone numbers are stored in international form, but typed with brackets, dashes and a national 0. */
+function hasWord(word: string): SQL {
+  const digits = /^[\d()+.-]+$/.test(word) && word.replace(/\D/g, '').replace(/^0+/, '');
+  if (!digits || digits === word) return hasInContactText(word);
+  return sql`(${hasInContactText(word)} or ${hasInContactText(digits)})`;
+}
+
 export async function matching(ctx: Reading, { job, stage, tag, q = '' }: CandidateQuery): Promise<SQL> {
   const tagIds = tag && (await tagsNamed(ctx, tag)).map(({ id }) => id);
   return within(
@@ -23,7 +30,7 @@ export async function matching(ctx: Reading, { job, stage, tag, q = '' }: Candid
     job && oneOf(candidates.job_id, job),
     stage && oneOf(candidates.stage_id, stage),
     tagIds && sql`${candidates.tag_ids} && ${sql.param(tagIds)}`,
-    ...q.split(/\s+/).filter(Boolean).map(hasInContactText),
+    ...q.split(/\s+/).filter(Boolean).map(hasWord),
   );
 }
 

@@ -3,7 +3,7 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { LIMITS } from '@hiredeck/contract';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { MINUTE } from '../clock';
 import type { ServerModule } from '../module';
@@ -18,7 +18,7 @@ export async function createHttpApp(runtime: Runtime, modules: ServerModule[]): 
   const app = Fastify({
     loggerInstance,
     // Fastify's own request log holds URLs, and with them searches and signed links.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: runtime.config.trustedProxies,
     bodyLimit: LIMITS.jsonBodyBytes,
     routerOptions: { maxParamLength: 1000 },
