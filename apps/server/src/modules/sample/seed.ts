@@ -1,4 +1,4 @@
-import { SAMPLE_SIGN_IN } from '@hiredeck/contract';
+import { CAREERS_CHANNEL, SAMPLE_SIGN_IN } from '@hiredeck/contract';
 import { eq } from 'drizzle-orm';
 import type { Identity } from '../../adapters/sign-in/identity';
 import { STAND_IN_SUBJECT_PREFIX } from '../../adapters/sign-in/standIn';
@@ -15,9 +15,9 @@ import { isSampleAddress } from '../accounts/identify';
 import { saveUser } from '../accounts/sessions';
 import { move } from '../candidates/move';
 import { draftJob } from '../jobs/saveJob';
-import { setJobStatus } from '../jobs/setJobStatus';
 import { join } from '../members/join';
 import { addNote } from '../notes/addNote';
+import { publishJob } from '../postings/publishJob';
 import { pipeline } from '../stages/queries';
 import { applyAs } from './apply';
 import { makeSampleApplicants, SAMPLE_COMPANY, SAMPLE_JOBS } from './content';
@@ -71,7 +71,7 @@ async function seed(tx: Transaction): Promise<void> {
   const jobs: JobRow[] = [];
   for (const [index, ad] of SAMPLE_JOBS.entries()) {
     const job = await draftJob(ctx, { ...ad, manager_ids: index < JOBS_OF_THE_MANAGER ? [manager.id] : [] });
-    await setJobStatus(ctx, job, 'open');
+    await publishJob(ctx, job.id, [CAREERS_CHANNEL]);
     jobs.push(job);
   }
   await addApplicants(ctx, jobs);
