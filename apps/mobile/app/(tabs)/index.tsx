@@ -1,8 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabPage } from '@/components/TabPage';
-
-export default function IndexTab(): ReactElement {
-  const { t } = useTranslation();
-  return <TabPage title={t('tabs.index')}>{null}</TabPage>;
-}
+export { DashboardScreen as default } from '@/features/dashboard/screens/DashboardScreen';

@@ -1,8 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabPage } from '@/components/TabPage';
-
-export default function MeTab(): ReactElement {
-  const { t } = useTranslation();
-  return <TabPage title={t('tabs.me')}>{null}</TabPage>;
-}
+export { MeScreen as default } from '@/features/me/screens/MeScreen';
