@@ -86,7 +86,10 @@ export function SwipeRow({ right, left, children, testID }: SwipeRowProps): Reac
           </Text>
         </Row>
       )}
-      <Animated.View style={{ transform: [{ translateX }] }}>{children}</Animated.View>
+      {/* A browser turns a drag that starts and ends on the card into a click on it. */}
+      <Animated.View style={{ transform: [{ translateX }], pointerEvents: side ? 'none' : 'auto' }}>
+        {children}
+      </Animated.View>
     </View>
   );
 }

@@ -20,6 +20,7 @@ export const REASONS = {
   damaged: 'This file is damaged and could not be read. Ask the candidate to send it again.',
   unsupported:
     "This kind of file can't be read. Use PDF, Word, ODT, RTF, plain text, or a JPEG or PNG photo.",
+  encoding: "This text file isn't saved as UTF-8, so some letters can't be read. Ask for a PDF or Word copy.",
   tooComplex: 'This file is too large or complex to read. Ask the candidate for a simpler copy.',
   tooSlow: 'This file took too long to read. Ask the candidate for a simpler copy.',
   illegible: 'No text could be made out in this scan or photo. Ask the candidate for a clearer copy.',

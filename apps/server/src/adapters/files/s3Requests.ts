@@ -39,7 +39,7 @@ export function createS3Sender({ endpoint, bucket, ...account }: S3Settings): S3
     try {
       const init = {
         method,
-        body,
+        body: body && new Uint8Array(body),
         headers: { ...headers, 'x-amz-content-sha256': hash },
         signal: waiting.signal,
       };

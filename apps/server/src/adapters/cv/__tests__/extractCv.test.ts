@@ -155,6 +155,10 @@ describe('plain text', () => {
     expect(await read(bytes)).toEqual(whole(cv));
   });
 
+  it('gives a reason for Windows-1252 text, whose accented letters would be lost', async () => {
+    expect(await read(iconv.encode(cv, 'cp1252'))).toEqual(unreadable('encoding'));
+  });
+
   it('gives back any text in UTF-8, however short', async () => {
     const words = fc.array(fc.constantFrom('Zoë', 'SQL', 'Müller', '李', 'é', 'Анна', 'BMW', 'MZ', 'C++'), {
       minLength: 1,

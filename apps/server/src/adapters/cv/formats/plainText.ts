@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { readingOf } from '../cleanText';
 import { unreadable, type CvReading } from '../reading';
@@ -11,5 +12,7 @@ export function readPlainText(file: Buffer): CvReading {
   const start = text.slice(0, 65_536);
   const isBinary = (start.match(NON_TEXT)?.length ?? 0) > start.length * MOST_NON_TEXT_SHARE;
   const isMarkup = /^\s*<(?:\?xml|!doctype|html|svg)/i.test(start);
-  return isBinary || isMarkup ? unreadable('unsupported') : readingOf(text);
+  if (isBinary || isMarkup) return unreadable('unsupported');
+  const lostLetters = text.includes('\uFFFD') && !isUtf8(file);
+  return lostLetters ? unreadable('encoding') : readingOf(text);
 }
