@@ -1,5 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { ParsedRequestOf, Question, Routes } from '@hiredeck/contract';
+import {
+  SHORTEST_PUBLISHED_DESCRIPTION,
+  type ParsedRequestOf,
+  type Question,
+  type Routes,
+} from '@hiredeck/contract';
 import { suggestRequirements } from '@hiredeck/fit';
 import { eq } from 'drizzle-orm';
 import { newId } from '../../db/columns';
@@ -47,6 +52,15 @@ export async function reviseJob(
   { successor_id, questions, ...changes }: JobChanges,
 ): Promise<void> {
   const job = await findVisible(ctx, jobs, id, 'job', { lock: true });
+  if (
+    job.status === 'open' &&
+    (changes.description ?? job.description).length < SHORTEST_PUBLISHED_DESCRIPTION
+  ) {
+    throw invalid(
+      'description',
+      `An open job needs at least ${SHORTEST_PUBLISHED_DESCRIPTION} characters here.`,
+    );
+  }
   const { manager_ids = job.manager_ids, requirements = job.requirements } = changes;
   const added = manager_ids.filter((one) => !job.manager_ids.includes(one));
   const removed = job.manager_ids.filter((one) => !manager_ids.includes(one));
