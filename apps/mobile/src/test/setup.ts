@@ -17,3 +17,10 @@ jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock
 
 // FlashList draws only the rows that fit, and nothing has a size in a test.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+
+// On Android, importing the picker asks for native modules that only a phone has.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
