@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabPage } from '@/components/TabPage';
+import { CandidateDetail } from '@/features/candidate/CandidateDetail';
+import { CandidatesScreen } from '@/features/candidates/screens/CandidatesScreen';
 
 export default function CandidatesTab(): ReactElement {
-  const { t } = useTranslation();
-  return <TabPage title={t('tabs.candidates')}>{null}</TabPage>;
+  return <CandidatesScreen Detail={CandidateDetail} />;
 }

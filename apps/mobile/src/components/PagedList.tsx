@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Platform, View } from 'react-native';
 import { usePalette } from '@/theme/styles';
@@ -19,6 +19,9 @@ export interface ListSource {
   isFetchingNextPage?: boolean;
   isFetchNextPageError?: boolean;
   fetchNextPage?: () => unknown;
+  hasPreviousPage?: boolean;
+  isFetchingPreviousPage?: boolean;
+  fetchPreviousPage?: () => unknown;
 }
 
 interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData' | 'testID'> {
@@ -51,6 +54,8 @@ export function PagedList<Item>({
   const paddingBottom = useBottomInset() + space.xl;
   const refreshControl = usePullToRefresh(source?.refetch);
   const loadMore = (): void => void source?.fetchNextPage?.();
+  const [hasDroppedRows, setHasDroppedRows] = useState(false);
+  if (source?.hasPreviousPage && !hasDroppedRows) setHasDroppedRows(true);
 
   // Offline with nothing cached, a query stays pending and paused for good.
   const hasFailed = source?.isError || (source?.isPending && source.isPaused);
@@ -110,8 +115,12 @@ export function PagedList<Item>({
         source?.hasNextPage && !source.isFetchingNextPage && !source.isFetchNextPageError && loadMore()
       }
       onEndReachedThreshold={1}
-      // Otherwise a row that arrives live lands above the visible part.
-      maintainVisibleContentPosition={{ disabled: true }}
+      onStartReached={() =>
+        source?.hasPreviousPage && !source.isFetchingPreviousPage && void source.fetchPreviousPage?.()
+      }
+      onStartReachedThreshold={1}
+      // Holding the position hides a row that arrives live at the top, so it waits until pages come and go there.
+      maintainVisibleContentPosition={{ disabled: !hasDroppedRows }}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

@@ -1,0 +1,1 @@
+export { AddCandidateScreen as default } from '@/features/candidates/screens/AddCandidateScreen';
