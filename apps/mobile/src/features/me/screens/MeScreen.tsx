@@ -1,4 +1,6 @@
 import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { TabPage } from '@/components/TabPage';
 import type { ReactElement } from 'react';
@@ -7,14 +9,15 @@ import { Avatar } from '@/components/Avatar';
 import { Column } from '@/components/Flow';
 import { CheckRow, LinkRow, RowGroup, ValueRow } from '@/components/Rows';
 import { Segmented } from '@/components/Segmented';
-import { signOut, switchWorkspace, useAccount } from '@/session';
+import { signOut, switchWorkspace, useAccount, useMayCall } from '@/session';
 import { useAppearance } from '@/theme/appearance';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
 export function MeScreen(): ReactElement {
-  const { t } = useTranslation(['me', 'common']);
+  const { t } = useTranslation(['me', 'common', 'settings']);
   const { member, workspace, memberships, invites } = useAccount();
+  const mayManage = useMayCall('changeWorkspace');
   const { choice, choose } = useAppearance();
   const accept = useOnlineWrite('acceptInvite', {
     onSuccess: (joined) => switchWorkspace(joined.member.workspace_id),
@@ -31,6 +34,20 @@ export function MeScreen(): ReactElement {
           onChange={choose}
           options={THEMES.map((value) => ({ value, label: t(value) }))}
         />
+        {mayManage && (
+          <RowGroup title={workspace.name}>
+            <LinkRow
+              icon={Users}
+              label={t('settings:members.title')}
+              onPress={() => router.push('/members')}
+            />
+            <LinkRow
+              icon={Settings}
+              label={t('settings:workspace.title')}
+              onPress={() => router.push('/workspace-settings')}
+            />
+          </RowGroup>
+        )}
         <RowGroup title={t('workspaces')}>
           {memberships.map(({ workspace_id: id, workspace_name }) => (
             <CheckRow
@@ -53,6 +70,7 @@ export function MeScreen(): ReactElement {
         </RowGroup>
         <RowGroup>
           <LinkRow label={t('outbox')} onPress={() => router.push('/outbox')} />
+          <LinkRow label={t('settings:devices.title')} onPress={() => router.push('/devices')} />
           <LinkRow danger label={t('signOut')} onPress={() => void signOut().catch(reportFailure)} />
         </RowGroup>
       </Column>
