@@ -12,7 +12,8 @@ export function Slider({
   max = 100,
   step = 1,
 }: SliderProps): ReactElement {
-  const accentColor = usePalette().accent.solid;
+  const { accent, scheme: colorScheme } = usePalette();
+  const accentColor = accent.solid;
   const commit = (event: SyntheticEvent<HTMLInputElement>): void =>
     onCommit?.(event.currentTarget.valueAsNumber);
   return (
@@ -26,7 +27,7 @@ export function Slider({
       onChange={(event) => onChange(event.target.valueAsNumber)}
       onPointerUp={commit}
       onKeyUp={commit}
-      style={{ width: '100%', height: size.target, margin: 0, accentColor, cursor: 'pointer' }}
+      style={{ width: '100%', height: size.target, margin: 0, accentColor, colorScheme, cursor: 'pointer' }}
     />
   );
 }

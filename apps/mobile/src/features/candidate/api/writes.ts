@@ -5,11 +5,8 @@ import { showToast } from '@/components/toast';
 import { i18n } from '@/i18n/i18n';
 import { enqueue } from '@/offline';
 import { fullName, moveCandidate } from '@/subjects/candidates';
+import { CV_TYPES } from '@/subjects/candidates/cvTypes';
 
-const CV_TYPES = [
-  'application/pdf',
-  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
-];
 const t = i18n.getFixedT(null, 'candidate');
 
 export async function addNote(candidate: Candidate, body: string): Promise<void> {

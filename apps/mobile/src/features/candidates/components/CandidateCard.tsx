@@ -27,7 +27,9 @@ export function CandidateCard({ candidate, selected, onOpen }: CandidateCardProp
   const isPending = useIsPending(candidate.id);
   const name = fullName(candidate);
   const missing = candidate.fit_missing_must_haves;
-  const summary = candidate.fit_met.slice(0, TOP_MATCHES).join(' · ') || candidate.fit_reason;
+  // Short labels name skills, which tell people apart; long ones name the occupation, which most share.
+  const matches = [...candidate.fit_met].sort((a, b) => a.length - b.length);
+  const summary = matches.slice(0, TOP_MATCHES).join(' · ') || candidate.fit_reason;
   return (
     <Card
       testID="candidate-card"

@@ -20,11 +20,7 @@ import { goBack } from '@/lib/goBack';
 import { enqueue } from '@/offline';
 import { fullName } from '@/subjects/candidates';
 import { jobsQuery } from '@/subjects/jobs/queries';
-
-const CV_TYPES = [
-  'application/pdf',
-  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
-];
+import { CV_TYPES } from '@/subjects/candidates/cvTypes';
 
 export function AddCandidateScreen(): ReactElement {
   const { t } = useTranslation('candidates');

@@ -37,7 +37,7 @@ export const candidates = {
     noJobs: 'A candidate needs a job. Create one in Jobs, or ask an admin to put you on one.',
     attach: 'Attach a CV',
     cvHint:
-      'Optional. A PDF or Word (.docx) file of up to {{megabytes}} MB. The fit score is worked out from it.',
+      'Optional. A PDF, Word or text file, or a photo, of up to {{megabytes}} MB. The fit score is worked out from it.',
     queued: 'Add {{name}}',
     added: '{{name}} added',
     repeat: '{{name}} is already a candidate for this job.',
