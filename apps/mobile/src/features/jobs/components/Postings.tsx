@@ -1,11 +1,11 @@
 import { CAREERS_CHANNEL, type Job, type Posting } from '@hiredeck/contract';
 import { useQuery } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { describeFailure, reportFailure, useOnlineWrite } from '@/api';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -84,7 +84,7 @@ function PostingLine({ posting, isOpen }: { posting: Posting; isOpen: boolean })
             variant="tinted"
             icon={ExternalLink}
             label={t('postings.open')}
-            onPress={() => void openURL(url).catch(reportFailure)}
+            onPress={() => void Linking.openURL(url).catch(reportFailure)}
           />
           <Button
             compact
