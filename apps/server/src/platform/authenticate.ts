@@ -9,7 +9,7 @@ import type { Instant } from './clock';
 import { invalid, unauthorized } from './refusal';
 import { sha256 } from './signing';
 
-export type MemberScope = Scope & { member: MemberRow };
+type MemberScope = Scope & { member: MemberRow };
 
 export interface Caller {
   session: SessionRow;

@@ -33,7 +33,7 @@ type ContextFor<Route extends RouteDefinition> = Route extends { write: string }
     }[Route['access']]
   : ReadingFor<Route>;
 
-export type HandlerRequest<Route extends RouteDefinition> = ParsedRequestOf<Route> & { file?: Upload };
+type HandlerRequest<Route extends RouteDefinition> = ParsedRequestOf<Route> & { file?: Upload };
 
 /** For a write that first needs the disk or the network: do that, then return the transaction's part. */
 interface PreparingHandler<Route extends RouteDefinition> {
@@ -43,11 +43,11 @@ interface PreparingHandler<Route extends RouteDefinition> {
   ) => Promise<(ctx: ContextFor<Route>) => Promise<ResponseOf<Route>>>;
 }
 
-export type Handler<Route extends RouteDefinition> =
+type Handler<Route extends RouteDefinition> =
   | ((ctx: ContextFor<Route>, request: HandlerRequest<Route>) => Promise<ResponseOf<Route>>)
   | PreparingHandler<Route>;
 
-export type Handlers<Table extends RouteTable> = { [Name in keyof Table]: Handler<Table[Name]> };
+type Handlers<Table extends RouteTable> = { [Name in keyof Table]: Handler<Table[Name]> };
 
 /** All that one subject adds to the server. */
 export interface ServerModule<Table extends RouteTable = Record<never, never>> {

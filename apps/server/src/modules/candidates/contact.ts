@@ -1,9 +1,10 @@
 import { isE164, PHONE_HINT } from '@hiredeck/contract';
-import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { holdLock } from '../../db/database';
 import { candidates, type CandidateRow } from '../../db/schema/candidates';
 import { within } from '../../db/scope';
-import type { Reading } from '../../platform/context';
+import type { Reading, Writing } from '../../platform/context';
 import { invalid } from '../../platform/refusal';
 
 type Contact = Pick<CandidateRow, 'email' | 'phone'>;
@@ -23,15 +24,29 @@ export function isSamePerson({ email, phone }: Contact): SQL {
   return or(email ? eq(candidates.email, email) : undefined, byPhone) ?? sql`false`;
 }
 
+/** Until commit, nobody else adds an email or phone to this job. */
+export async function lockContacts(ctx: Writing, jobId: string): Promise<void> {
+  await holdLock(ctx.db, `applications ${jobId}`);
+}
+
 export async function findOnJob(
   ctx: Reading,
   jobId: string,
   contact: Contact,
+  exceptId?: string,
 ): Promise<CandidateRow | undefined> {
   const matches = await ctx.db
     .select()
     .from(candidates)
-    .where(within(ctx, candidates, eq(candidates.job_id, jobId), isSamePerson(contact)))
+    .where(
+      within(
+        ctx,
+        candidates,
+        eq(candidates.job_id, jobId),
+        isSamePerson(contact),
+        exceptId ? ne(candidates.id, exceptId) : undefined,
+      ),
+    )
     .orderBy(candidates.applied_at);
   return matches.find(({ email }) => email === contact.email) ?? matches[0];
 }

@@ -16,8 +16,11 @@ export async function editContact(
   const edited = { first_name, last_name, email, phone: internationalPhone(ctx, phone) };
   const fields = FIELDS.filter((field) => edited[field] !== candidate[field]);
   if (fields.length === 0) return;
-  if (fields.includes('email') && (await findOnJob(ctx, candidate.job_id, { email, phone: null }))) {
-    throw invalid('email', 'Another candidate on this job has that address.');
+  if (fields.includes('email') || fields.includes('phone')) {
+    const twin = await findOnJob(ctx, candidate.job_id, edited, candidate.id);
+    if (email && twin?.email === email)
+      throw invalid('email', 'Another candidate on this job has that address.');
+    if (twin) throw invalid('phone', 'Another candidate on this job has that number.');
   }
   await ctx.db
     .update(candidates)

@@ -8,6 +8,7 @@ import {
   type CandidateRow,
   type GivenAnswer,
 } from '../../db/schema/candidates';
+import { jobs } from '../../db/schema/jobs';
 import { findVisible, within } from '../../db/scope';
 import type { Writing } from '../../platform/context';
 import { raise } from '../../platform/events';
@@ -87,11 +88,29 @@ export async function takeOverRepeat(ctx: Writing, id: string, repeatId: string)
   const candidate = await lockForScoring(ctx, id);
   if (repeat.cv_file_id || repeat.cv_text)
     await saveCv(ctx, candidate, { cvFileId: repeat.cv_file_id, cv_text: repeat.cv_text });
+  const { workspace_id, job_id } = candidate;
+  const { questions } = await findVisible(ctx, jobs, job_id, 'job');
   for (const { question_id, text } of repeat.answers) {
-    await ctx.db
+    const updated = await ctx.db
       .update(answers)
       .set({ text })
       .where(within(ctx, answers, eq(answers.candidate_id, id), eq(answers.question_id, question_id)));
+    const question = questions.find((one) => one.id === question_id);
+    if (updated.rowCount !== 0 || !question) continue;
+    // The job gained this question after the first application.
+    const position = await ctx.db.$count(answers, within(ctx, answers, eq(answers.candidate_id, id)));
+    await ctx.db
+      .insert(answers)
+      .values({
+        workspace_id,
+        job_id,
+        candidate_id: id,
+        question_id,
+        question: question.text,
+        type: question.type,
+        position,
+        text,
+      });
   }
   await raise(ctx, 'candidate.repeat_adopted', candidate, { repeat_id: repeatId });
 }

@@ -4,6 +4,7 @@ import { jobs } from '../../db/schema/jobs';
 import { findVisible } from '../../db/scope';
 import type { ServerModule } from '../../platform/module';
 import { storeFile } from '../files/storeFile';
+import { lockContacts } from './contact';
 import { editContact } from './editContact';
 import { saveAnswers, swapCv, takeOverRepeat } from './material';
 import { move } from './move';
@@ -30,7 +31,15 @@ export const candidatesModule: ServerModule<typeof candidateRoutes> = {
     },
     async changeCandidate(ctx, { params, body: { stage_id, batch_id, ...changes } }) {
       const candidate = await findVisible(ctx, candidates, params.id, 'candidate', { lock: true });
-      if (stage_id) await move({ ...ctx, batchId: batch_id }, candidate, { ...changes, stage_id });
+      // Before the move, since an application takes this lock and then the stage counts.
+      if (changes.email !== undefined || changes.phone !== undefined)
+        await lockContacts(ctx, candidate.job_id);
+      if (stage_id || changes.rejected_reason) {
+        await move({ ...ctx, batchId: batch_id }, candidate, {
+          ...changes,
+          stage_id: stage_id ?? candidate.stage_id,
+        });
+      }
       await editContact(ctx, candidate, changes);
       return readCandidate(ctx, params.id);
     },

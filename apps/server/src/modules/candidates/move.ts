@@ -14,7 +14,7 @@ export interface Move {
   skip_automations?: boolean;
 }
 
-/** Moves a candidate whose row the caller has locked. */
+/** Moves a candidate whose row the caller has locked. A new reason for a rejection is a move that stays put. */
 export async function move(ctx: Writing, candidate: CandidateRow, wanted: Move): Promise<void> {
   const stages = await pipeline(ctx);
   const from = stages.find(({ id }) => id === candidate.stage_id);
@@ -24,22 +24,22 @@ export async function move(ctx: Writing, candidate: CandidateRow, wanted: Move):
     const current = await readCandidate(ctx, candidate.id);
     throw conflict('stale_stage', `Someone else has moved this candidate to ${from.name}.`, { current });
   }
-  if (from === to) return;
+  const rejected_reason = (to.kind === 'rejected' && wanted.rejected_reason) || null;
+  const stays = from === to;
+  if (stays && (!rejected_reason || rejected_reason === candidate.rejected_reason)) return;
 
   const stage_version = candidate.stage_version + 1;
-  const rejected_reason = (to.kind === 'rejected' && wanted.rejected_reason) || null;
   await ctx.db
     .update(candidates)
     .set({
       stage_id: to.id,
       stage_version,
       rejected_reason,
-      quiet: false,
-      stage_entered_at: ctx.now,
+      ...(!stays && { quiet: false, stage_entered_at: ctx.now }),
       updated_at: ctx.now,
     })
     .where(eq(candidates.id, candidate.id));
-  await adjustStageCounts(ctx, candidate, { [from.id]: -1, [to.id]: 1 });
+  if (!stays) await adjustStageCounts(ctx, candidate, { [from.id]: -1, [to.id]: 1 });
   await raise(ctx, 'candidate.moved', candidate, {
     from_stage_id: from.id,
     from_stage_name: from.name,
@@ -48,7 +48,7 @@ export async function move(ctx: Writing, candidate: CandidateRow, wanted: Move):
     to_kind: to.kind,
     stage_version,
     rejected_reason,
-    skip_automations: wanted.skip_automations ?? false,
+    skip_automations: stays || (wanted.skip_automations ?? false),
     earlier: {
       rejected_reason: candidate.rejected_reason,
       stage_entered_at: candidate.stage_entered_at,

@@ -1,5 +1,5 @@
 import type { CandidateOrigin } from '@hiredeck/contract';
-import { holdLock, only } from '../../db/database';
+import { only } from '../../db/database';
 import {
   answers,
   candidates,
@@ -14,7 +14,7 @@ import { invalid, notAllowed } from '../../platform/refusal';
 import { attachFile } from '../files/storeFile';
 import { firstOpenStage } from '../stages/queries';
 import { ensureTags } from '../tags/ensureTags';
-import { findOnJob, internationalPhone } from './contact';
+import { findOnJob, internationalPhone, lockContacts } from './contact';
 import { answerText, saveCv, type GivenCv } from './material';
 import { adjustStageCounts } from './stageCounts';
 
@@ -52,7 +52,7 @@ export async function receiveApplication(ctx: Writing, application: Application)
     text: answerText({ question_id, type }, application.answers),
   }));
 
-  await holdLock(ctx.db, `applications ${job.id}`);
+  await lockContacts(ctx, job.id);
   const earlier = await findOnJob(ctx, job.id, contact);
   if (earlier) {
     await attachRepeat(ctx, earlier, { ...application, answers: asked.filter(({ text }) => text) });

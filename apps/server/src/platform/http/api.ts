@@ -27,7 +27,7 @@ function header(request: FastifyRequest, name: string): string | undefined {
 }
 
 /** Identifies the caller and applies the route's access rule, before any of the body is read. */
-export async function admit(
+async function admit(
   runtime: Runtime,
   route: Pick<RouteDefinition, 'access'>,
   request: FastifyRequest,
@@ -62,7 +62,10 @@ async function answer(
     const write = (): Promise<unknown> => step({ ...tx, ...identity, cause: 'member' });
     if (!key) return write();
     const workspaceId = route.access === 'account' ? null : caller.scope?.workspace.id;
-    const fingerprint = sha256(JSON.stringify([workspaceId, route.method, route.path, params, query, body]));
+    const upload = file && sha256(file.bytes);
+    const fingerprint = sha256(
+      JSON.stringify([workspaceId, route.method, route.path, params, query, body, upload]),
+    );
     return oncePerKey({ ...tx, ...caller }, { key, fingerprint }, async () =>
       route.response.parse(await write()),
     );
