@@ -17,16 +17,14 @@ export const stagesModule: ServerModule<typeof stageRoutes> = {
   handlers: { listStages: async (ctx) => wholeList(await pipeline(ctx)) },
   listeners: [
     listen(['workspace.created'], async ({ db, workspace }) => {
-      await db
-        .insert(stages)
-        .values(
-          DEFAULT_STAGES.map(([name, kind], position) => ({
-            workspace_id: workspace.id,
-            name,
-            kind,
-            position,
-          })),
-        );
+      await db.insert(stages).values(
+        DEFAULT_STAGES.map(([name, kind], position) => ({
+          workspace_id: workspace.id,
+          name,
+          kind,
+          position,
+        })),
+      );
     }),
   ],
 };

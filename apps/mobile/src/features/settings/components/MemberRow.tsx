@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useOnlineWrite } from '@/api';
 import { ActionSheet } from '@/components/ActionSheet';
 import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
 import { askToConfirm } from '@/components/confirm';
 import { LinkRow } from '@/components/Rows';
 
@@ -29,9 +28,8 @@ export function MemberRow({ member: { id, name, email, role } }: { member: Membe
     <>
       <LinkRow
         label={name}
-        detail={email}
+        detail={`${email}\n${t(`role.${role}`)}`}
         leading={<Avatar name={name} />}
-        trailing={<Badge label={t(`role.${role}`)} />}
         onPress={() => setOpen(true)}
       />
       <ActionSheet

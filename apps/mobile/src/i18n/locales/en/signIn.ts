@@ -38,7 +38,7 @@ export const signIn = {
     name: 'Workspace name',
     namePlaceholder: 'Your company or team',
     timeZone: 'Time zone',
-    timeZoneHint: 'Sets the hours in which automatic messages go out.',
+    timeZoneHint: 'Where most of your team works.',
     country: 'Country',
     countryHint: 'Completes phone numbers that have no country code.',
     submit: 'Create workspace',
