@@ -36,6 +36,7 @@ function wordingOf(item: ActivityItem, t: TFunction<'candidate'>): string {
     case 'applied':
       return t('feed.applied', { source: item.source });
     case 'moved':
+      if (item.from_stage_name === item.to_stage_name) return t('feed.reasonChanged');
       return t('feed.moved', { from: item.from_stage_name, to: item.to_stage_name });
     default:
       return t(`feed.${item.kind}`);

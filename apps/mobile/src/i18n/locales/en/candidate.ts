@@ -72,6 +72,7 @@ export const candidate = {
     applied: 'Applied through {{source}}',
     reapplied: 'Applied again',
     moved: 'Moved from {{from}} to {{to}}',
+    reasonChanged: 'Rejection reason changed',
     edited: 'Details edited',
     cv_replaced: 'CV replaced',
     answered: 'Answers typed in',
