@@ -99,18 +99,16 @@ export async function takeOverRepeat(ctx: Writing, id: string, repeatId: string)
     if (updated.rowCount !== 0 || !question) continue;
     // The job gained this question after the first application.
     const position = await ctx.db.$count(answers, within(ctx, answers, eq(answers.candidate_id, id)));
-    await ctx.db
-      .insert(answers)
-      .values({
-        workspace_id,
-        job_id,
-        candidate_id: id,
-        question_id,
-        question: question.text,
-        type: question.type,
-        position,
-        text,
-      });
+    await ctx.db.insert(answers).values({
+      workspace_id,
+      job_id,
+      candidate_id: id,
+      question_id,
+      question: question.text,
+      type: question.type,
+      position,
+      text,
+    });
   }
   await raise(ctx, 'candidate.repeat_adopted', candidate, { repeat_id: repeatId });
 }
